@@ -1,0 +1,7 @@
+export * from './errors';
+export * from './fold';
+export * from './forms';
+export * from './game';
+export * from './ids';
+export * from './item';
+export * from './time';
