@@ -1,0 +1,4 @@
+import type { Command } from 'commander';
+import type { CuratorSession } from '../session';
+
+export function addGameCommands(_program: Command, _session: CuratorSession): void {}

@@ -1,0 +1,15 @@
+import { openContext, type Context } from '../context';
+import { readEnv } from '../env';
+import { runCurator } from './program';
+
+let opened: Context | undefined;
+
+process.exitCode = await runCurator(process.argv.slice(2), {
+  context: async () =>
+    (opened ??= await openContext(readEnv({ LOG_LEVEL: 'error', ...process.env }), {
+      logTo: process.stderr,
+    })),
+  out: (text) => process.stdout.write(text),
+  err: (text) => process.stderr.write(text),
+});
+await opened?.close();

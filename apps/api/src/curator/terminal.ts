@@ -1,0 +1,17 @@
+import Table from 'cli-table3';
+
+// Control and direction characters, with which a list's text could rewrite the terminal.
+const UNSAFE = /(?!\n)[\p{Cc}\p{Bidi_Control}]/gu;
+
+/** Spells such characters as escapes. In JSON, the result still means the same. */
+export const inert = (text: string): string =>
+  text.replace(UNSAFE, (char) => `\\u${char.charCodeAt(0).toString(16).padStart(4, '0')}`);
+
+export type Cell = string | number | null | undefined;
+
+export function table(head: string[], rows: Cell[][]): string {
+  if (rows.length === 0) return 'Nothing to show.';
+  const grid = new Table({ head, style: { head: [], border: [], compact: true } });
+  for (const row of rows) grid.push(row.map((cell) => inert(String(cell ?? '—'))));
+  return grid.toString();
+}

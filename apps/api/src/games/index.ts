@@ -1,0 +1,3 @@
+import type { GameDefinition } from './definition';
+
+export const GAME_DEFINITIONS: readonly GameDefinition[] = [];

@@ -1,0 +1,56 @@
+import { hash } from 'node:crypto';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import type { Context as Exchange } from 'elysia';
+import Negotiator from 'negotiator';
+
+const ENCODINGS = ['br', 'gzip', 'identity'] as const;
+type Encoding = (typeof ENCODINGS)[number];
+
+/** Past this size, Brotli's best level would keep the first caller waiting for seconds. */
+const BEST_BROTLI_BYTES = 600_000;
+
+/** A JSON reply that is serialised, compressed and tagged once, then sent many times. */
+export interface PreparedReply extends Record<Encoding, Buffer> {
+  tag: string;
+}
+
+export async function prepareReply(body: unknown): Promise<PreparedReply> {
+  const identity = Buffer.from(JSON.stringify(body));
+  const quality = identity.length > BEST_BROTLI_BYTES ? 6 : 11;
+  const [br, gzipped] = await Promise.all([
+    promisify(brotliCompress)(identity, { params: { [constants.BROTLI_PARAM_QUALITY]: quality } }),
+    promisify(gzip)(identity, { level: 9 }),
+  ]);
+  return { identity, br, gzip: gzipped, tag: `"${hash('sha1', identity, 'base64url')}"` };
+}
+
+export function sendReply(reply: PreparedReply, request: Request, set: Exchange['set']) {
+  set.headers.etag = `W/${reply.tag}`;
+  set.headers['cache-control'] = 'no-cache';
+  set.headers.vary = 'Origin, Accept-Encoding';
+  if (request.headers.get('if-none-match')?.includes(reply.tag)) {
+    set.status = 304;
+    return undefined;
+  }
+  const encoding = chooseEncoding(request.headers.get('accept-encoding') ?? '');
+  set.headers['content-type'] = 'application/json';
+  set.headers['content-length'] = String(reply[encoding].length);
+  if (encoding !== 'identity') set.headers['content-encoding'] = encoding;
+  return reply[encoding];
+}
+
+/** Clients send only a handful of different headers, so each is negotiated once. */
+const chosen = new Map<string, Encoding>();
+
+function chooseEncoding(accepted: string): Encoding {
+  let encoding = chosen.get(accepted);
+  if (!encoding) {
+    const allowed = new Negotiator({ headers: { 'accept-encoding': accepted } }).encodings([
+      ...ENCODINGS,
+    ]);
+    encoding = ENCODINGS.find((candidate) => allowed.includes(candidate)) ?? 'identity';
+    if (chosen.size < 100) chosen.set(accepted, encoding);
+  }
+  return encoding;
+}

@@ -1,0 +1,4 @@
+import { Elysia } from 'elysia';
+import type { Context } from '../context';
+
+export const pageRoutes = (_ctx: Context) => new Elysia();

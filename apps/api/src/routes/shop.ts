@@ -1,0 +1,5 @@
+import { Elysia } from 'elysia';
+import type { Context } from '../context';
+import type { ReplyCache } from '../plugins/reply-cache';
+
+export const shopRoutes = (_ctx: Context, _cache: ReplyCache) => new Elysia();

@@ -1,0 +1,35 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { SECOND } from '@evenhand/contracts';
+import { toNodeHandler } from 'srvx/node';
+import { buildApp } from './app';
+import type { Context } from './context';
+import { Problem } from './lib/problem';
+import { createReplyCache } from './plugins/reply-cache';
+
+const DRAIN_TIME = 10 * SECOND;
+
+/** Serves the API. `stop` lets the requests under way finish. */
+export async function startServer(ctx: Context) {
+  const cache = await createReplyCache(ctx);
+  const app = buildApp(ctx, cache);
+  // The adapter's own `listen` hides a port that is taken, and exits by itself on a signal.
+  const handler = toNodeHandler(app.fetch) as RequestListener;
+  const server = createServer(handler).listen(ctx.env.PORT, ctx.env.HOST);
+  await once(server, 'listening').catch((error: Error) => {
+    throw new Problem('unavailable', `${error.message}. Set PORT to a free port.`);
+  });
+
+  async function stop(): Promise<void> {
+    const sweep = setInterval(() => server.closeIdleConnections(), 20);
+    const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_TIME);
+    server.prependListener('request', (_request, reply) => (reply.shouldKeepAlive = false));
+    await new Promise((resolve) => server.close(resolve));
+    clearInterval(sweep);
+    clearTimeout(deadline);
+    await cache.close();
+  }
+
+  return { port: (server.address() as AddressInfo).port, stop };
+}
