@@ -63,8 +63,8 @@ export const Alert = z.object({
 });
 export type Alert = z.infer<typeof Alert>;
 
-/** An alert with its delivery time: pending until then, and sent from then on. */
-export const AlertRecord = Alert.extend({ deliverAt: Instant });
+/** `sent` is set once the delivery time has passed, and stays set if the clock goes back. */
+export const AlertRecord = Alert.extend({ deliverAt: Instant, sent: z.boolean() });
 export type AlertRecord = z.infer<typeof AlertRecord>;
 
 /** What one device remembers between runs of the planner. */
