@@ -1,1 +1,4 @@
-export {};
+export * from './device-state';
+export * from './lists';
+export * from './merge';
+export * from './schemas';
