@@ -19,10 +19,14 @@ export const ShopState = z.object({
   rotationMinutes: z.number(),
   /** The last confirmed stock. */
   items: z.array(ItemId),
+  /** The rest of that stock: names that match no item, and so have no trade value or bell. */
+  unmatched: z.array(Ware.pick({ name: true, price: true })).default([]),
   observedAt: Instant.nullable(),
   /** When the rotation that `items` belongs to ends. From then on the stock is unconfirmed. */
   confirmedUntil: Instant.nullable(),
+  /** By the shop's schedule, whether or not the stock is confirmed. */
   nextRotationAt: Instant,
+  /** Everything that it sells, `items` included. */
   wares: z.array(Ware),
 });
 export type ShopState = z.infer<typeof ShopState>;
