@@ -1,5 +1,13 @@
 import type { ListKind } from '@evenhand/contracts';
-import { boolean, doublePrecision, integer, pgTable, text, unique } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  doublePrecision,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  unique,
+} from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 import { gameReference } from './games';
 
@@ -25,6 +33,12 @@ export const sources = pgTable(
     ownUnit: boolean().notNull().default(false),
     /** Game units for one of its own. */
     ratio: doublePrecision(),
+    /** Earlier ratios, oldest first, each with the day number on which it was replaced. */
+    pastRatios: jsonb().$type<{ ratio: number; until: number }[]>().notNull().default([]),
+    /** The last measurement of each day on which it was read, in epoch ms, oldest first. */
+    readTimes: jsonb().$type<number[]>().notNull().default([]),
+    /** Its newest measurement, which also dates every figure that has no date of its own. */
+    measuredAt: instant(),
     lastAttemptAt: instant(),
     lastSuccessAt: instant(),
     /** When a read last found any figure changed. */
