@@ -1,0 +1,23 @@
+/** The most characters that each field of a row may have. */
+export const MAX_LENGTH = {
+  id: 200,
+  name: 120,
+  form: 40,
+  alias: 60,
+  category: 60,
+  rarity: 60,
+  demand: 30,
+  code: 64,
+  reward: 300,
+  shop: 60,
+} as const;
+
+const MAX_ADDRESS_LENGTH = 2000;
+
+/** A full http or https address without a password, or undefined for anything else. */
+export function webAddress(text: string, base?: string): string | undefined {
+  if (!text || !URL.canParse(text, base)) return undefined;
+  const { protocol, username, password, href } = new URL(text, base);
+  const usable = /^https?:$/.test(protocol) && !username && !password;
+  return usable && href.length <= MAX_ADDRESS_LENGTH ? href : undefined;
+}

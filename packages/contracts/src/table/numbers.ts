@@ -1,0 +1,70 @@
+import { quoteCell, TableError, type Table, type TableRow } from './table';
+
+export type DecimalMark = '.' | ',';
+
+const POWERS: Record<string, number> = { k: 3, m: 6, b: 9, t: 12 };
+const PARTS = /^([+-]?)([\d.,][\d.,' ]{0,39}?)(?:e([+-]?\d{1,3})| ?([kmbt]))?$/;
+const DIGITS: Record<DecimalMark, RegExp> = {
+  '.': /^(\d*|[1-9]\d{0,2}(?:[,' ]\d{3})+)(?:\.(\d+))?$/,
+  ',': /^(\d*|[1-9]\d{0,2}(?:[.' ]\d{3})+)(?:,(\d+))?$/,
+};
+const WHOLE = /^\d{1,15}$/;
+const HAS_MARK = /[.,\uff0c\uff0e]/;
+
+/** Reads 2,175, 1.5k, 4.1m or 1.2E+3 exactly. Anything else is undefined. */
+export function parseNumber(text: string, mark: DecimalMark = '.'): number | undefined {
+  if (WHOLE.test(text)) return Number(text);
+  const plain = text.normalize('NFKC').trim().toLowerCase().replaceAll('’', "'");
+  const [, sign, digits, exponent, suffix = ''] = PARTS.exec(plain) ?? [];
+  const match = digits === undefined ? null : DIGITS[mark].exec(digits);
+  if (!match) return undefined;
+  const [, whole = '', fraction = '0'] = match;
+  // Moving the point in the text keeps 4.1m exact, where 4.1 * 1e6 is 4099999.9999999995.
+  return Number(
+    `${sign}${whole.replace(/\D/g, '')}.${fraction}e${exponent ?? POWERS[suffix] ?? 0}`,
+  );
+}
+
+/**
+ * Whether a column's 2,175 is two thousand or two. Its other numbers decide. Failing that, JSON
+ * and comma-separated files use a point, and any other file is refused.
+ */
+export function settleDecimalMark<Column extends string>(
+  { rows, separator }: Table<Column>,
+  column: Column,
+): DecimalMark {
+  const show = (row: TableRow<Column>) => quoteCell(row.cells[column]);
+  const { points, commas, unclear } = sortByMark(rows, column);
+  // A spreadsheet leaves 1.5k as it was typed, so only bare numbers can contradict each other.
+  const [point, comma] = [points, commas].map((group) =>
+    group.find((row) => /\d$/.test(row.cells[column])),
+  );
+  if (point && comma) {
+    throw new TableError(
+      `Row ${point.line} has a decimal point (${show(point)}) and row ${comma.line} a decimal ` +
+        `comma (${show(comma)}). Use one of them throughout.`,
+    );
+  }
+  if (commas.length > 0 && points.length === 0) return ',';
+  const usesPoint = points.length > 0 || separator === null || separator === ',';
+  if (!unclear || (usesPoint && commas.length === 0)) return '.';
+  throw new TableError(
+    `Row ${unclear.line}: the mark in ${show(unclear)} could separate thousands or decimals. ` +
+      'Leave it out for thousands, or add a 0 after the decimals.',
+  );
+}
+
+function sortByMark<Column extends string>(rows: TableRow<Column>[], column: Column) {
+  const points: TableRow<Column>[] = [];
+  const commas: TableRow<Column>[] = [];
+  let unclear: TableRow<Column> | undefined;
+  for (const row of rows) {
+    if (!HAS_MARK.test(row.cells[column])) continue;
+    const byPoint = parseNumber(row.cells[column], '.') !== undefined;
+    const byComma = parseNumber(row.cells[column], ',') !== undefined;
+    if (byPoint && byComma) unclear ??= row;
+    else if (byPoint) points.push(row);
+    else if (byComma) commas.push(row);
+  }
+  return { points, commas, unclear };
+}

@@ -1,0 +1,40 @@
+/** The columns to read, in lower case. Any others are ignored. */
+export interface TableShape<Column extends string> {
+  required: readonly Column[];
+  optional?: readonly Column[];
+  /** Columns whose cells hold several entries, so that a line break in one reads as a comma. */
+  lists?: readonly Column[];
+  maxRows?: number;
+}
+
+export interface TableRow<Column extends string> {
+  /** The row's number as a spreadsheet shows it, or its place in a JSON array, from 1. */
+  line: number;
+  /** Tidied text. An empty cell and a column that the file lacks are both "". */
+  cells: Record<Column, string>;
+}
+
+export interface Table<Column extends string> {
+  rows: TableRow<Column>[];
+  /** Null for JSON. */
+  separator: string | null;
+}
+
+/** A fault in a file, with a message fit to show to whoever chose it. */
+export class TableError extends Error {
+  override readonly name = 'TableError';
+}
+
+export const MAX_TABLE_ROWS = 500_000;
+
+export const tooManyRows = (limit: number): TableError =>
+  new TableError(`The file is over the limit of ${limit} rows.`);
+
+export const columnsOf = <Column extends string>(shape: TableShape<Column>): Column[] => [
+  ...shape.required,
+  ...(shape.optional ?? []),
+];
+
+/** A cell's text for a message. */
+export const quoteCell = (text: string): string =>
+  `"${text.length > 60 ? `${text.slice(0, 60)}…` : text}"`;
