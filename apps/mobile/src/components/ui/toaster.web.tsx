@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { createPortal } from 'react-dom';
+import { Toaster as WebToaster, toast } from 'sonner';
+
+export const toasts = {
+  show: (card: ReactElement, duration: number) =>
+    toast.custom(() => card, { duration, className: 'w-full' }),
+  dismiss: (id: string | number) => toast.dismiss(id),
+};
+
+/** At the top, and outside the app's root so that an open sheet's backdrop cannot cover it. */
+export function Toaster() {
+  return createPortal(
+    <WebToaster position="top-center" offset={12} mobileOffset={{ top: 4 }} />,
+    document.body,
+  );
+}
