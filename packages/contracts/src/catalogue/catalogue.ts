@@ -27,4 +27,10 @@ export interface Catalogue {
   sources(itemId: string): SourceValue[];
   /** An unknown id is unpriced. */
   value(itemId: string, now: number): ItemValue;
+  /** One list's figure for a family's plainest priced form, or -1. For ordering, never to show. */
+  worthAt(position: number): number;
+  /** Items for which some list's figure differs from its own of a week before. */
+  movedItemIds(): string[];
+  /** Ids of items whose current median lies in a range, those nearest its middle first. */
+  pricedBetween(low: number, high: number, now: number): Iterable<string>;
 }

@@ -45,3 +45,15 @@ export function readPooled<T>({ values, cells }: Pooled<T>, otherwise: T): (row:
   const cellAt = readCells(cells);
   return (row) => values[Number(cellAt(row))] ?? otherwise;
 }
+
+/** By bisection, how many rows pass a test that all of them fail from some row on. */
+export function countWhile<T>(rows: readonly T[], passes: (row: T) => boolean): number {
+  let start = 0;
+  for (let end = rows.length; start < end;) {
+    const at = (start + end) >> 1;
+    const row = rows[at];
+    if (row !== undefined && passes(row)) start = at + 1;
+    else end = at;
+  }
+  return start;
+}

@@ -5,6 +5,7 @@ import { readPooled } from './columns';
 import { fromImagePattern } from './image-pattern';
 import { readLayout, type Place } from './layout';
 import { readList } from './list-columns';
+import { priceLadder } from './price-ladder';
 import type { CatalogueWire } from './wire';
 
 export function decodeCatalogue(wire: CatalogueWire): Catalogue {
@@ -15,6 +16,7 @@ export function decodeCatalogue(wire: CatalogueWire): Catalogue {
   const inShopAt = readPooled(wire.inShop, false);
   const readers = wire.lists.map(readList);
   const voters = readers.filter(({ list }) => list.copyOf === null);
+  const rowsBetween = priceLadder(voters, layout.rowCount);
 
   const votesAt = (row: number): Vote[] =>
     voters.map((reader) => reader.voteAt(row)).filter((vote) => vote !== undefined);
@@ -62,6 +64,18 @@ export function decodeCatalogue(wire: CatalogueWire): Catalogue {
     return itemAt(layout.placeAt(position, current >= 0 ? current : Math.max(measuredSince(0), 0)));
   }
 
+  function worthAt(position: number): number {
+    const first = layout.firstRowAt(position);
+    const end = first + layout.formsAt(position).length;
+    for (let row = first; row < end; row++) {
+      for (const { valueAt } of voters) {
+        const value = valueAt(row);
+        if (value !== undefined) return value;
+      }
+    }
+    return -1;
+  }
+
   function withFamily<T>(familyId: string, read: (position: number) => T): T | undefined {
     const position = layout.positionOf(familyId);
     return position === undefined ? undefined : read(position);
@@ -89,6 +103,12 @@ export function decodeCatalogue(wire: CatalogueWire): Catalogue {
     value(itemId, now) {
       const place = layout.placeOf(itemId);
       return reconcile(place?.id ?? itemId, place ? votesAt(place.row) : [], now);
+    },
+    worthAt,
+    movedItemIds: () =>
+      [...new Set(voters.flatMap((voter) => voter.movedRows()))].map(layout.idOfRow),
+    *pricedBetween(low, high, now) {
+      for (const row of rowsBetween(low, high, now)) yield layout.idOfRow(row);
     },
   };
 }

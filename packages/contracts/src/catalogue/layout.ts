@@ -1,5 +1,5 @@
 import { makeFamilyId, makeItemId, splitItemId } from '../core';
-import { once, readCells, readPooled } from './columns';
+import { countWhile, once, readCells, readPooled } from './columns';
 import type { CatalogueWire } from './wire';
 
 /** Where an item stands: `position` among the families, `row` in the lists' columns. */
@@ -21,14 +21,15 @@ export function readLayout({ game, families, merged }: CatalogueWire) {
     const numbers: number[] = [];
     const firstRows: number[] = [];
     const positions = new Map<number, number>();
-    for (let position = 0, number = 0, row = 0; position < families.names.length; position++) {
+    let row = 0;
+    for (let position = 0, number = 0; position < families.names.length; position++) {
       number += Number(skippedAt(position)) + 1;
       numbers.push(number);
       firstRows.push(row);
       positions.set(number, position);
       row += formsAt(position).length;
     }
-    return { numbers, firstRows, positions };
+    return { numbers, firstRows, positions, rowCount: row };
   });
 
   const familyIdAt = (position: number) => makeFamilyId(game.id, index().numbers[position] ?? 0);
@@ -64,6 +65,11 @@ export function readLayout({ game, families, merged }: CatalogueWire) {
     formsAt,
     firstRowAt,
     placeAt,
+    rowCount: () => index().rowCount,
+    idOfRow(row: number): string {
+      const position = countWhile(index().firstRows, (first) => first <= row) - 1;
+      return placeAt(position, row - firstRowAt(position)).id;
+    },
     positionOf: (familyId: string) => follow(familyId, (position) => position),
     placeOf(itemId: string): Place | undefined {
       const place = found.get(itemId) ?? follow(itemId, placeOfForm);

@@ -30,17 +30,23 @@ export function writeList(list: ListInput, rows: readonly (ListPrice | undefined
   };
 }
 
+export type ListReader = ReturnType<typeof readList>;
+
 export function readList(columns: ListColumns) {
   const { values, measuredAt, demand, yesterday, weekAgo, ...list } = columns;
-  const valueAt = readCells(values);
+  const cellAt = readCells(values);
   const timeAt = readPooled(measuredAt, 0);
   const yesterdayAt = readCells(yesterday);
   const weekAgoAt = readCells(weekAgo);
 
+  function valueAt(row: number): number | undefined {
+    const cell = cellAt(row);
+    return cell === '' ? undefined : Number(cell);
+  }
+
   function voteAt(row: number): Vote | undefined {
-    const cell = valueAt(row);
-    if (cell === '') return undefined;
-    const value = Number(cell);
+    const value = valueAt(row);
+    if (value === undefined) return undefined;
     return {
       value,
       measuredAt: timeAt(row),
@@ -49,7 +55,16 @@ export function readList(columns: ListColumns) {
     };
   }
 
-  return { list, valueAt, voteAt, demandAt: readPooled(demand, null) };
+  return {
+    list,
+    times: measuredAt.values,
+    valueAt,
+    timeAt,
+    voteAt,
+    demandAt: readPooled(demand, null),
+    movedRows: () =>
+      weekAgo.split(',').flatMap((cell, row) => (cell && cell !== NOT_READ ? row : [])),
+  };
 }
 
 function readEarlier(cell: string, value: number): number | null {

@@ -1,1 +1,10 @@
+export type { Addition } from './additions';
+export * from './deciding-item';
+export * from './even-up';
+export * from './judge';
 export * from './lines';
+export type { ListVerdict } from './list-verdicts';
+export * from './notes';
+export type { FirmVerdict, Outcome, Verdict } from './outcome';
+export * from './priced-lines';
+export * from './wording';
