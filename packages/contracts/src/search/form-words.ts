@@ -1,0 +1,58 @@
+import type { Catalogue } from '../catalogue';
+import { foldName, makeForm, makeItemId, type FormAxis, type Item } from '../core';
+import { onceFor } from './once-for';
+
+/** One way to take some words: a name, and the form written before or after it. */
+export interface Reading {
+  name: string[];
+  optionIds: string[];
+  formFollows: boolean;
+}
+
+const formSpellings = onceFor((axes: readonly FormAxis[]) =>
+  axes
+    .flatMap((axis) =>
+      axis.options.flatMap(({ id, label, short, words }) =>
+        [label, short, ...words].map((text) => ({ key: foldName(text), id, axis })),
+      ),
+    )
+    .filter(({ key }) => key !== '')
+    .sort((a, b) => b.key.length - a.key.length),
+);
+
+const MOST_FORM_WORDS = 5;
+
+/** The words as a bare name, then every way to take a form off either end of them. */
+export function readingsOf(axes: readonly FormAxis[], words: string[]): Reading[] {
+  const readings: Reading[] = [{ name: words, optionIds: [], formFollows: false }];
+  for (let count = 1; count < words.length && count <= MOST_FORM_WORDS; count += 1) {
+    const before = readOptions(axes, words.slice(0, count).join(''));
+    if (before) readings.push({ name: words.slice(count), optionIds: before, formFollows: false });
+    const after = readOptions(axes, words.slice(-count).join(''));
+    if (after) readings.push({ name: words.slice(0, -count), optionIds: after, formFollows: true });
+  }
+  return readings;
+}
+
+/** The options that spell out all of `text`, at most one from each axis: "nfr", "megaride". */
+function readOptions(
+  axes: readonly FormAxis[],
+  text: string,
+  taken: FormAxis[] = [],
+): string[] | null {
+  if (text === '') return taken.length > 0 ? [] : null;
+  for (const { key, id, axis } of formSpellings(axes)) {
+    if (key[0] !== text[0] || !text.startsWith(key) || taken.includes(axis)) continue;
+    const rest = readOptions(axes, text.slice(key.length), [...taken, axis]);
+    if (rest) return [id, ...rest];
+  }
+  return null;
+}
+
+/** The family's item that has just these options, and is plain on every other axis. */
+export const itemInForm = (
+  catalogue: Catalogue,
+  familyId: string,
+  optionIds: readonly string[],
+): Item | undefined =>
+  catalogue.item(makeItemId(familyId, makeForm(catalogue.game.formAxes, optionIds)));

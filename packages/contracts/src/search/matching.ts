@@ -1,0 +1,82 @@
+import type { Spellings } from './spellings';
+import { nearlyEquals, nearlyStarts, SHORTEST_TYPO } from './typos';
+
+/** How well a spelling fits what was typed, best first. */
+export const FIT = {
+  exact: 0,
+  firstWords: 1,
+  start: 2,
+  wordStarts: 3,
+  initials: 4,
+  typo: 5,
+  inside: 6,
+  typoInPart: 7,
+} as const;
+
+type Found = (at: number, fit: number) => void;
+
+const SHORTEST_INSIDE = 3;
+const INITIALS = /^[a-z0-9]{2,6}$/;
+
+// Each scan turns nearly every spelling away with one or two native string calls. Without a JIT
+// that is quicker than a search library's index, and there is nothing to build first.
+
+export function scanAsTyped({ keys, spaced }: Spellings, words: string[], found: Found): void {
+  const typed = words.join('');
+  const firstWords = ` ${words.join(' ')} `;
+  const parts = longestFirst(words);
+  const probe = parts[0] ?? '';
+  keys.forEach((key, at) => {
+    if (!key.includes(probe)) return;
+    const name = spaced[at] ?? '';
+    if (key === typed) found(at, FIT.exact);
+    else if (key.startsWith(typed)) {
+      found(at, name.startsWith(firstWords) ? FIT.firstWords : FIT.start);
+    } else if (startsWords(parts, name, 0)) found(at, FIT.wordStarts);
+    else if (typed.length >= SHORTEST_INSIDE && key.includes(typed)) found(at, FIT.inside);
+  });
+}
+
+export function scanInitials({ spaced }: Spellings, words: string[], found: Found): void {
+  const typed = words.join(' ');
+  if (!INITIALS.test(typed)) return;
+  const first = typed[0];
+  const pattern = new RegExp(`^ ${typed.replace(/./g, '$&[^ ]* ')}$`);
+  spaced.forEach((name, at) => {
+    if (name[1] === first && pattern.test(name)) found(at, FIT.initials);
+  });
+}
+
+export function scanTypos({ keys, spaced }: Spellings, words: string[], found: Found): void {
+  const typed = words.join('');
+  if (typed.length < SHORTEST_TYPO) return;
+  // One slip cannot spoil both ends, whichever order the words are in.
+  const half = Math.floor((typed.length - 1) / 2);
+  const head = (words[0] ?? '').slice(0, typed.length - 1 - half);
+  const tail = (words.at(-1) ?? '').slice(-half);
+  const parts = longestFirst(words);
+  keys.forEach((key, at) => {
+    if (!key.includes(head) && !key.includes(tail)) return;
+    if (nearlyEquals(typed, key)) found(at, FIT.typo);
+    else if (nearlyStarts(typed, key) || startsWords(parts, spaced[at] ?? '', 1)) {
+      found(at, FIT.typoInPart);
+    }
+  });
+}
+
+const longestFirst = (words: string[]) => [...words].sort((a, b) => b.length - a.length);
+
+/** Whether each part starts a word of its own in the name, in any order. */
+function startsWords(parts: string[], name: string, slips: 0 | 1): boolean {
+  let rest = name;
+  let misspelt = '';
+  for (const part of parts) {
+    const without = rest.replace(` ${part}`, ' -');
+    if (without === rest) {
+      if (slips === 0 || misspelt || part.length < SHORTEST_TYPO) return false;
+      misspelt = part;
+    }
+    rest = without;
+  }
+  return !misspelt || rest.split(' ').some((word) => nearlyStarts(misspelt, word));
+}
