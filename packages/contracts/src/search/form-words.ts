@@ -1,5 +1,13 @@
 import type { Catalogue } from '../catalogue';
-import { foldName, makeForm, makeItemId, type FormAxis, type Item } from '../core';
+import {
+  foldName,
+  formOptions,
+  makeForm,
+  makeItemId,
+  type FormAxis,
+  type FormOption,
+  type Item,
+} from '../core';
 import { onceFor } from './once-for';
 
 /** One way to take some words: a name, and the form written before or after it. */
@@ -56,3 +64,7 @@ export const itemInForm = (
   optionIds: readonly string[],
 ): Item | undefined =>
   catalogue.item(makeItemId(familyId, makeForm(catalogue.game.formAxes, optionIds)));
+
+/** A form's option on every axis, the plain ones included. */
+export const optionsOf = (axes: readonly FormAxis[], form: string): FormOption[] =>
+  axes.flatMap((axis) => formOptions([axis], form)[0] ?? axis.options.slice(0, 1));

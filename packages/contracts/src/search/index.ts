@@ -1,3 +1,3 @@
-export { itemInForm } from './form-words';
+export { itemInForm, optionsOf } from './form-words';
 export { qualifiedName, resolveItem, type Resolution } from './resolve';
 export { createSearch, MAX_QUERY_LENGTH, MAX_SEARCH_HITS, type SearchHit } from './search';

@@ -5,9 +5,7 @@ import { itemInForm, readingsOf, type Reading } from './form-words';
 import { createSearch } from './search';
 
 export type Resolution =
-  | { kind: 'item'; item: Item }
-  | { kind: 'choices'; items: Item[] }
-  | { kind: 'none' };
+  { kind: 'item'; item: Item } | { kind: 'choices'; items: Item[] } | { kind: 'none' };
 
 const MOST_SUGGESTIONS = 5;
 

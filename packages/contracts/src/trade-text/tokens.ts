@@ -1,0 +1,72 @@
+import { foldWords } from '../core';
+
+const WORDS = {
+  divider: 'for vs versus',
+  joiner: 'and plus with also',
+  mine: 'my mine',
+  theirs: 'their thier theirs there his her hers your yours ur',
+  me: 'i im me we',
+  them: 'they theyre them he hes him she shes someone',
+  you: 'you u',
+  gives: 'give gives giving gave offer offers offering offered trade trades trading traded selling',
+  gets: 'get gets getting got receive receiving want wants lf looking',
+  chat: `a an the this that it is are am was do did does should would will can of in to exchange
+    return wfl w l win fair lose loss worth good accept ok pls plz please help hi hey guys thanks ty`,
+};
+
+/** What a word does in a trade when it is not part of a name. A mark, like a comma, joins too. */
+export type Role = keyof typeof WORDS | 'mark';
+
+export interface Token {
+  /** Folded; empty for a mark or an emoji. */
+  word: string;
+  role: Role | null;
+  raw: string;
+  start: number;
+}
+
+const ROLES = new Map(
+  Object.entries(WORDS).flatMap(([role, words]) =>
+    words.split(/\s+/).map((word) => [word, role as Role]),
+  ),
+);
+
+const QUESTION = /w(?:in)?(?:[ ,/]{1,3}(?:or )?(?:f(?:air)?|l(?:os[es])?)\b(?![-']))+/;
+const ARROW = /-{0,3}[>=|\u2192\u2194\u21c4\u21c6\u27a1]+/;
+const MARK = /[+,;/\n]/;
+const WORD =
+  /[&*\u00d7]|\d{1,9}x(?=[a-z]{3})|[^\s+,;/&*\u00d7()[\]:?!<>=|\u2192\u2194\u21c4\u21c6\u27a1]+/;
+const TOKEN = new RegExp(
+  `(${QUESTION.source})|(${ARROW.source})|(${MARK.source})|${WORD.source}`,
+  'gi',
+);
+const SYMBOLS = new Map([
+  ['&', 'and'],
+  ['*', 'x'],
+  ['\u00d7', 'x'],
+]);
+const PUNCTUATION = /^[!-~\u00a1-\u00bf\u2000-\u206f\ufe0f]+$/;
+
+/** `isName` lets an item that is called "Win" or "Help" outrank the small talk. */
+export function tokenize(text: string, isName: (word: string) => boolean): Token[] {
+  const tokens = [...text.matchAll(TOKEN)].flatMap((match): Token | [] => {
+    const [raw, question, arrow, mark] = match;
+    const word = SYMBOLS.get(raw) ?? foldWords(raw);
+    const token = (role: Role | null) => ({ word, role, raw, start: match.index });
+    if (question) return token('chat');
+    if (arrow) return token('divider');
+    if (mark) return token('mark');
+    if (word === '' && PUNCTUATION.test(raw)) return [];
+    const role = ROLES.get(word) ?? null;
+    return token(role === 'chat' && isName(word) ? null : role);
+  });
+  return tokens.some(({ role }) => role === 'divider') ? tokens : withFourAsFor(tokens);
+}
+
+/** "owl 4 crow", as against "owl + 4 crows". */
+function withFourAsFor(tokens: Token[]): Token[] {
+  const four = tokens.find(
+    ({ word }, at) => word === '4' && tokens[at - 1]?.role === null && tokens[at + 1]?.word,
+  );
+  return tokens.map((token) => (token === four ? { ...token, role: 'divider' } : token));
+}
