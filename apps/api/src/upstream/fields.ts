@@ -15,9 +15,12 @@ export const MAX_LENGTH = {
 const MAX_ADDRESS_LENGTH = 2000;
 
 /** A full http or https address without a password, or undefined for anything else. */
-export function webAddress(text: string, base?: string): string | undefined {
-  if (!text || !URL.canParse(text, base)) return undefined;
+export function webAddress(text: unknown, base?: string): string | undefined {
+  if (!text || typeof text !== 'string' || !URL.canParse(text, base)) return undefined;
   const { protocol, username, password, href } = new URL(text, base);
   const usable = /^https?:$/.test(protocol) && !username && !password;
   return usable && href.length <= MAX_ADDRESS_LENGTH ? href : undefined;
 }
+
+export const capitalise = (text: string): string =>
+  text.replace(/(^| )\p{Ll}/gu, (start) => start.toUpperCase());

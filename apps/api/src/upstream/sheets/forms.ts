@@ -7,6 +7,7 @@ import {
   type FormAxis,
   type FormOption,
 } from '@evenhand/contracts';
+import { capitalise } from '../fields';
 import { requiredCell } from './sheet';
 
 const MAX_SHEET_FORMS = 40;
@@ -57,6 +58,5 @@ function newOption(axes: readonly FormAxis[], label: string): FormOption {
   const stem = foldName(label).replace(/[^a-z0-9]/g, '') || 'form';
   let id = stem;
   for (let count = 2; taken.has(id); count++) id = `${stem}${count}`;
-  const capitalised = label.replace(/(^| )\p{Ll}/gu, (start) => start.toUpperCase());
-  return { id, label: capitalised, short: '', words: [] };
+  return { id, label: capitalise(label), short: '', words: [] };
 }
