@@ -1,1 +1,3 @@
+export * from './edits';
+export * from './holdings';
 export * from './schemas';

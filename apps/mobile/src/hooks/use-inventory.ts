@@ -1,0 +1,16 @@
+import { type EntryKind, type InventoryEntry, liveEntries } from '@evenhand/contracts';
+import { useMemo } from 'react';
+import { inventoryActions } from '@/services/inventory/actions';
+import { useRuntime } from './use-runtime';
+import { useUserData } from './use-user-data';
+
+/** Their item ids may since have been merged: `holdingsOf` resolves them. */
+export function useEntries(gameId: string | null | undefined, kind: EntryKind): InventoryEntry[] {
+  const inventory = useUserData((data) => data.inventory);
+  return useMemo(() => liveEntries(inventory, gameId ?? '', kind), [inventory, gameId, kind]);
+}
+
+export function useInventoryActions() {
+  const runtime = useRuntime();
+  return useMemo(() => inventoryActions(runtime), [runtime]);
+}

@@ -1,0 +1,91 @@
+import { HOUR, MINUTE, SECOND } from '@evenhand/contracts';
+import { oneAtATime } from '@/lib/one-at-a-time';
+import { BackendError, isFinal } from '@/ports/backend';
+import type { UserStore } from '../storage/store';
+import type { EntryOf, OutboxEntry } from './entries';
+
+const FIRST_WAIT_MS = 2 * SECOND;
+const LONGEST_WAIT_MS = 5 * MINUTE;
+
+type Kind = OutboxEntry['kind'];
+type Handlers = { [K in Kind]?: (entry: EntryOf<K>) => Promise<void> };
+
+export type Outbox = ReturnType<typeof createOutbox>;
+
+/**
+ * Sends the stored entries in order, and removes each only after its handler has finished. A
+ * kill in between sends it again, so handlers must be idempotent.
+ */
+export function createOutbox(store: UserStore) {
+  const handlers: Handlers = {};
+  const inTurn = oneAtATime();
+  let started = false;
+  let failures = 0;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+
+  const next = () => store.get().outbox.find((entry) => handlers[entry.kind]);
+  const send = <K extends Kind>(kind: K, entry: EntryOf<K>) => handlers[kind]?.(entry);
+
+  async function deliver(entry: OutboxEntry) {
+    try {
+      await send(entry.kind, entry);
+    } catch (error) {
+      if (!isFinal(error)) throw error;
+    }
+    await store.update(({ outbox }) => ({ outbox: outbox.filter(({ id }) => id !== entry.id) }));
+  }
+
+  async function drain() {
+    stopWaiting();
+    try {
+      for (let entry = next(); entry; entry = next()) {
+        await deliver(entry);
+        failures = 0;
+      }
+    } catch (error) {
+      if (started) retry = setTimeout(flush, waitAfter(failures++, error));
+    }
+  }
+
+  function stopWaiting() {
+    clearTimeout(retry);
+    retry = undefined;
+  }
+
+  const flush = () => inTurn(drain);
+
+  function sendUnlessWaiting() {
+    if (next()) void inTurn(async () => (started && !retry ? drain() : undefined));
+  }
+
+  return {
+    /** Sends now, even during a back-off. Resolves when all is sent or something has failed. */
+    flush,
+    /** Entries of a kind wait until it has a handler. Returns the way to take the handler off. */
+    handle<K extends Kind>(kind: K, handler: Handlers[K]): () => void {
+      handlers[kind] = handler;
+      sendUnlessWaiting();
+      return () => {
+        handlers[kind] = undefined;
+      };
+    },
+    /** Sends entries as they are saved, and retries. Returns the way to stop. */
+    start(): () => void {
+      started = true;
+      const unsubscribe = store.subscribe(sendUnlessWaiting);
+      sendUnlessWaiting();
+      return () => {
+        started = false;
+        unsubscribe();
+        stopWaiting();
+      };
+    },
+  };
+}
+
+/** Jittered, so that phones don't all return at once after an outage. */
+function waitAfter(failures: number, error: unknown): number {
+  const backOff = Math.min(FIRST_WAIT_MS * 2 ** failures, LONGEST_WAIT_MS);
+  const asked = error instanceof BackendError ? Math.min(error.retryAfterMs, HOUR) : 0;
+  return Math.max(asked, backOff * (0.75 + Math.random() / 4));
+}

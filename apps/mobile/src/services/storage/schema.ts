@@ -1,0 +1,77 @@
+import {
+  AccountState,
+  AlertLedger,
+  AlertSettings,
+  DEFAULT_ALERT_SETTINGS,
+  EMPTY_ALERT_LEDGER,
+  Instant,
+  ItemId,
+  NO_SYNC_MARKS,
+  ShopBell,
+  SIGNED_OUT,
+  Slug,
+  SyncMarks,
+} from '@evenhand/contracts';
+import * as z from 'zod';
+import { OutboxEntry } from '../outbox/entries';
+import type { LocalEntry } from './inventory-rows';
+
+/** `syncedAt` is the `updatedAt` of the version that the account's server last acknowledged. */
+const LocalBell = ShopBell.extend({ syncedAt: Instant.optional() });
+export type LocalBell = z.infer<typeof LocalBell>;
+
+/** `synced` is false while the report still waits in the outbox. */
+const CodeAnswer = z.object({ worked: z.boolean(), createdAt: Instant, synced: z.boolean() });
+export type CodeAnswer = z.infer<typeof CodeAnswer>;
+
+/**
+ * Everything that the device keeps for its user, beside the inventory's rows. A change here needs
+ * a migration: see migrations.ts.
+ */
+export const Fields = z.object({
+  deviceId: z.uuid(),
+  currentGameId: Slug.nullable(),
+  theme: z.enum(['system', 'light', 'dark']),
+  serverOffsetMs: z.number(),
+  bells: z.array(LocalBell),
+  alertSettings: AlertSettings,
+  alertLedger: AlertLedger,
+  /** Item ids by game, newest first. */
+  recentPicks: z.record(z.string(), z.array(ItemId)),
+  codeAnswers: z.record(z.string(), CodeAnswer),
+  /** The copied code that "Did it work?" is still to be answered for. */
+  pendingQuestion: z.object({ gameId: Slug, codeId: z.string(), code: z.string() }).nullable(),
+  outbox: z.array(OutboxEntry),
+  account: AccountState,
+  syncMarks: SyncMarks,
+  /** Why earlier data was set aside, until the user has been told. */
+  setAside: z.enum(['unreadable', 'newer']).nullable(),
+});
+export type Fields = z.infer<typeof Fields>;
+
+export const FIELD_NAMES = Fields.keyof().options;
+
+export type { LocalEntry };
+
+export interface UserData extends Fields {
+  /** Every game's entries, tombstones included. Edit in place and add at the end. */
+  inventory: LocalEntry[];
+}
+
+export const defaultUserData = (deviceId: string): UserData => ({
+  deviceId,
+  currentGameId: null,
+  theme: 'system',
+  serverOffsetMs: 0,
+  inventory: [],
+  bells: [],
+  alertSettings: DEFAULT_ALERT_SETTINGS,
+  alertLedger: EMPTY_ALERT_LEDGER,
+  recentPicks: {},
+  codeAnswers: {},
+  pendingQuestion: null,
+  outbox: [],
+  account: SIGNED_OUT,
+  syncMarks: NO_SYNC_MARKS,
+  setAside: null,
+});
