@@ -1,0 +1,52 @@
+import {
+  foldName,
+  foldWords,
+  formLabel,
+  makeFamilyId,
+  makeItemId,
+  splitItemId,
+  type FormAxis,
+} from '@evenhand/contracts';
+import type { FamilyRow } from '../../db/schema/items';
+import type { WareRow } from '../../db/schema/shops';
+
+type Family = Pick<FamilyRow, 'number' | 'name' | 'forms' | 'mergedInto'>;
+
+/**
+ * Finds a ware's item: the curator's choice, or else the only item with that official name.
+ * Nicknames don't count, since a shop's "Cat" need not be the item that traders call so.
+ */
+export function itemMatcher(gameId: string, axes: FormAxis[], families: Family[]) {
+  const byNumber = new Map(families.map((family) => [family.number, family]));
+  const survivor = (number: number) => byNumber.get(byNumber.get(number)?.mergedInto ?? number);
+  const itemId = (family: Family, form: string) =>
+    makeItemId(makeFamilyId(gameId, family.number), form);
+
+  const byName = new Map<string, Set<Family>>();
+  for (const family of families) {
+    const key = foldName(family.name);
+    byName.set(key, (byName.get(key) ?? new Set<Family>()).add(survivor(family.number) ?? family));
+  }
+
+  function itemsNamed(name: string): string[] {
+    const words = foldWords(name).split(' ').filter(Boolean);
+    return words.flatMap((_word, formWords) => {
+      const label = words.slice(0, formWords).join('');
+      return [...(byName.get(words.slice(formWords).join('')) ?? [])].flatMap((family) =>
+        family.forms
+          .filter((form) => foldName(formLabel(axes, form)) === label)
+          .map((form) => itemId(family, form)),
+      );
+    });
+  }
+
+  return (ware: Pick<WareRow, 'name' | 'itemId'>): string | null => {
+    if (ware.itemId) {
+      const { familyNumber, form } = splitItemId(ware.itemId);
+      const family = survivor(familyNumber);
+      if (family?.forms.includes(form)) return itemId(family, form);
+    }
+    const [only = null, another] = itemsNamed(ware.name);
+    return another ? null : only;
+  };
+}
