@@ -1,3 +1,38 @@
+CREATE TABLE "code_listings" (
+	"source_key" integer NOT NULL,
+	"code_id" text NOT NULL,
+	"active" boolean NOT NULL,
+	"read_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "code_listings_key" PRIMARY KEY("source_key","code_id")
+);
+--> statement-breakpoint
+CREATE TABLE "code_reports" (
+	"code_id" text NOT NULL,
+	"device_hash" text NOT NULL,
+	"id" uuid NOT NULL,
+	"worked" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"voided" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "code_reports_key" PRIMARY KEY("code_id","device_hash"),
+	CONSTRAINT "code_reports_id" UNIQUE("code_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "codes" (
+	"id" text PRIMARY KEY NOT NULL,
+	"game_id" text NOT NULL,
+	"code" text NOT NULL,
+	"reward" text NOT NULL,
+	"was_active" boolean NOT NULL,
+	"first_seen_at" timestamp (3) with time zone NOT NULL,
+	"delisted_at" timestamp (3) with time zone,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"works_count" integer DEFAULT 0 NOT NULL,
+	"fails_count" integer DEFAULT 0 NOT NULL,
+	"last_worked_at" timestamp (3) with time zone,
+	"standing" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "games" (
 	"id" text PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -51,7 +86,31 @@ CREATE TABLE "shops" (
 	"rotation_minutes" integer NOT NULL,
 	"offset_minutes" integer NOT NULL,
 	"position" integer NOT NULL,
+	"stock" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"observed_at" timestamp (3) with time zone,
+	"set_by_curator" boolean DEFAULT false NOT NULL,
+	"earlier_stock" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	CONSTRAINT "shops_game_and_id" UNIQUE("game_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "stock_readings" (
+	"shop_key" integer NOT NULL,
+	"source_key" integer NOT NULL,
+	"stock" jsonb NOT NULL,
+	"observed_at" timestamp (3) with time zone NOT NULL,
+	"earlier_stock" jsonb NOT NULL,
+	"vote" jsonb,
+	CONSTRAINT "stock_readings_key" PRIMARY KEY("shop_key","source_key")
+);
+--> statement-breakpoint
+CREATE TABLE "wares" (
+	"shop_key" integer NOT NULL,
+	"name_key" text NOT NULL,
+	"name" text NOT NULL,
+	"item_id" text,
+	"price" double precision,
+	"last_seen_at" timestamp (3) with time zone,
+	CONSTRAINT "wares_key" PRIMARY KEY("shop_key","name_key")
 );
 --> statement-breakpoint
 CREATE TABLE "sources" (
@@ -92,9 +151,18 @@ CREATE TABLE "figures" (
 	CONSTRAINT "figures_key" PRIMARY KEY("source_key","listing_number","form","first_day")
 );
 --> statement-breakpoint
+ALTER TABLE "code_listings" ADD CONSTRAINT "code_listings_source_key_sources_key_fk" FOREIGN KEY ("source_key") REFERENCES "public"."sources"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "code_listings" ADD CONSTRAINT "code_listings_code_id_codes_id_fk" FOREIGN KEY ("code_id") REFERENCES "public"."codes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "code_reports" ADD CONSTRAINT "code_reports_code_id_codes_id_fk" FOREIGN KEY ("code_id") REFERENCES "public"."codes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "codes" ADD CONSTRAINT "codes_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "families" ADD CONSTRAINT "families_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_source_key_sources_key_fk" FOREIGN KEY ("source_key") REFERENCES "public"."sources"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shops" ADD CONSTRAINT "shops_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_readings" ADD CONSTRAINT "stock_readings_shop_key_shops_key_fk" FOREIGN KEY ("shop_key") REFERENCES "public"."shops"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_readings" ADD CONSTRAINT "stock_readings_source_key_sources_key_fk" FOREIGN KEY ("source_key") REFERENCES "public"."sources"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wares" ADD CONSTRAINT "wares_shop_key_shops_key_fk" FOREIGN KEY ("shop_key") REFERENCES "public"."shops"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sources" ADD CONSTRAINT "sources_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "figures" ADD CONSTRAINT "figures_source_key_sources_key_fk" FOREIGN KEY ("source_key") REFERENCES "public"."sources"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "code_listings_code" ON "code_listings" USING btree ("code_id");--> statement-breakpoint
+CREATE INDEX "codes_game" ON "codes" USING btree ("game_id");--> statement-breakpoint
 CREATE INDEX "listings_by_family" ON "listings" USING btree ("family_number","source_key");
