@@ -1,4 +1,5 @@
 export * from './device-state';
 export * from './lists';
 export * from './merge';
+export * from './pages';
 export * from './schemas';

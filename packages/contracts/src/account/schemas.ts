@@ -41,14 +41,6 @@ export type SessionReply = z.infer<typeof SessionReply>;
 export const Done = z.object({ done: z.literal(true) });
 export type Done = z.infer<typeof Done>;
 
-/** The pages that the server publishes, by path. */
-export const PUBLIC_PAGES = {
-  privacy: '/privacy',
-  terms: '/terms',
-  deletion: '/delete-account',
-} as const;
-export type PublicPage = keyof typeof PUBLIC_PAGES;
-
 /** Inventory entries and bells together. Removed ones do not count. */
 export const MAX_ACCOUNT_ENTRIES = 20_000;
 
