@@ -1,3 +1,32 @@
+CREATE TABLE "accounts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"issuer" text NOT NULL,
+	"subject" text NOT NULL,
+	"display_name" text NOT NULL,
+	"rate_key" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"alert_settings" jsonb,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"entry_count" integer DEFAULT 0 NOT NULL,
+	"tombstone_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "accounts_subject_issuer_unique" UNIQUE("subject","issuer")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"account_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "synced_entries" (
+	"account_id" uuid NOT NULL,
+	"list" text NOT NULL,
+	"key" text NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"entry" jsonb NOT NULL,
+	CONSTRAINT "synced_entries_account_id_list_key_pk" PRIMARY KEY("account_id","list","key")
+);
+--> statement-breakpoint
 CREATE TABLE "code_listings" (
 	"source_key" integer NOT NULL,
 	"code_id" text NOT NULL,
@@ -151,6 +180,8 @@ CREATE TABLE "figures" (
 	CONSTRAINT "figures_key" PRIMARY KEY("source_key","listing_number","form","first_day")
 );
 --> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "synced_entries" ADD CONSTRAINT "synced_entries_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "code_listings" ADD CONSTRAINT "code_listings_source_key_sources_key_fk" FOREIGN KEY ("source_key") REFERENCES "public"."sources"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "code_listings" ADD CONSTRAINT "code_listings_code_id_codes_id_fk" FOREIGN KEY ("code_id") REFERENCES "public"."codes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "code_reports" ADD CONSTRAINT "code_reports_code_id_codes_id_fk" FOREIGN KEY ("code_id") REFERENCES "public"."codes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -163,6 +194,9 @@ ALTER TABLE "stock_readings" ADD CONSTRAINT "stock_readings_source_key_sources_k
 ALTER TABLE "wares" ADD CONSTRAINT "wares_shop_key_shops_key_fk" FOREIGN KEY ("shop_key") REFERENCES "public"."shops"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sources" ADD CONSTRAINT "sources_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "figures" ADD CONSTRAINT "figures_source_key_sources_key_fk" FOREIGN KEY ("source_key") REFERENCES "public"."sources"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "synced_entries_account_id_list_revision_index" ON "synced_entries" USING btree ("account_id","list","revision");--> statement-breakpoint
+CREATE INDEX "synced_entries_tombstones" ON "synced_entries" USING btree ("account_id","revision") WHERE deleted;--> statement-breakpoint
 CREATE INDEX "code_listings_code" ON "code_listings" USING btree ("code_id");--> statement-breakpoint
 CREATE INDEX "codes_game" ON "codes" USING btree ("game_id");--> statement-breakpoint
 CREATE INDEX "listings_by_family" ON "listings" USING btree ("family_number","source_key");
