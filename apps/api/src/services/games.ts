@@ -1,6 +1,7 @@
 import { Slug, type Game } from '@evenhand/contracts';
 import { eq, sql, TransactionRollbackError } from 'drizzle-orm';
 import type { Context } from '../context';
+import { announceChange } from '../db/changes';
 import { games, type GameRow } from '../db/schema/games';
 import { shops } from '../db/schema/shops';
 import { sources } from '../db/schema/sources';
@@ -94,6 +95,15 @@ export async function changeGame<T>(
     if (rehearsed && error instanceof TransactionRollbackError) return rehearsed.result;
     throw error;
   }
+}
+
+/** Stores any new settings, dates the game, and outdates its cached replies. */
+export async function touchGame(ctx: Context, id: string, settings: Partial<GameRow> = {}) {
+  await ctx.db
+    .update(games)
+    .set({ ...settings, updatedAt: new Date(ctx.now()) })
+    .where(eq(games.id, id));
+  await announceChange(ctx.db, id, 'game');
 }
 
 /** The game as the app sees it. */

@@ -31,6 +31,8 @@ export const sources = pgTable(
     copyOf: text(),
     suspectedCopyOf: text(),
     ownUnit: boolean().notNull().default(false),
+    /** Its figures were found, or accepted, to be in the game's unit. */
+    unitChecked: boolean().notNull().default(false),
     /** Game units for one of its own. */
     ratio: doublePrecision(),
     /** Earlier ratios, oldest first, each with the day number on which it was replaced. */

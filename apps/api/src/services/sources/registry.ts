@@ -4,6 +4,8 @@ import type { Context } from '../../context';
 import { sources, type SourceRow } from '../../db/schema/sources';
 import type { ListDefinition } from '../../games/definition';
 import { Problem } from '../../lib/problem';
+import { generalReader } from '../../upstream/readers/general';
+import type { Reader } from '../../upstream/rows';
 import { requireSlug } from '../games';
 
 /** A game's lists, the most trusted first. */
@@ -41,3 +43,9 @@ export const listDefinition = (
   source: Pick<SourceRow, 'gameId' | 'id'>,
 ): ListDefinition | undefined =>
   ctx.definitions.find(({ id }) => id === source.gameId)?.lists.find(({ id }) => id === source.id);
+
+/** A list in the game's definition has its own reader. Any other is read as a spreadsheet. */
+export const readerFor = (
+  ctx: Context,
+  source: Pick<SourceRow, 'gameId' | 'id' | 'kind'>,
+): Reader => listDefinition(ctx, source)?.reader ?? generalReader(source.kind);

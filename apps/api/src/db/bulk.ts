@@ -1,0 +1,41 @@
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { Database } from './client';
+
+const ROWS_PER_STATEMENT = 20_000;
+
+type Row<T extends PgTable> = T['$inferSelect'];
+
+/** Rows as one JSON parameter per batch, which is many times quicker than a parameter per cell. */
+function* batches(table: PgTable, rows: readonly object[], keys?: string[]): Generator<SQL> {
+  const columns = Object.entries(getTableColumns(table))
+    .filter(([key]) => keys?.includes(key) ?? true)
+    .map(([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`);
+  for (let at = 0; at < rows.length; at += ROWS_PER_STATEMENT) {
+    const json = JSON.stringify(rows.slice(at, at + ROWS_PER_STATEMENT), keys);
+    yield sql`select * from json_to_recordset(${json}) as given(${sql.join(columns, sql`, `)})`;
+  }
+}
+
+export async function insertRows<T extends PgTable>(
+  db: Database,
+  table: T,
+  rows: readonly Row<T>[],
+) {
+  for (const batch of batches(table, rows)) await db.insert(table).select(batch);
+}
+
+/** Deletes the rows that equal one of `rows` in the `keys` columns. */
+export async function deleteRows<T extends PgTable, K extends keyof Row<T> & string>(
+  db: Database,
+  table: T,
+  keys: K[],
+  rows: readonly Pick<Row<T>, K>[],
+) {
+  const columns = Object.entries(getTableColumns(table))
+    .filter(([key]) => keys.includes(key as K))
+    .map(([, column]) => column);
+  for (const batch of batches(table, rows, keys)) {
+    await db.delete(table).where(sql`(${sql.join(columns, sql`, `)}) in (${batch})`);
+  }
+}
