@@ -74,6 +74,18 @@ CREATE TABLE "games" (
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "imports_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"source_key" integer NOT NULL,
+	"status" text NOT NULL,
+	"polled" boolean NOT NULL,
+	"imported_at" timestamp (3) with time zone NOT NULL,
+	"measured_at" timestamp (3) with time zone NOT NULL,
+	"report" json NOT NULL,
+	"reading" json,
+	"journal" json
+);
+--> statement-breakpoint
 CREATE TABLE "families" (
 	"game_id" text NOT NULL,
 	"number" integer NOT NULL,
@@ -156,6 +168,7 @@ CREATE TABLE "sources" (
 	"copy_of" text,
 	"suspected_copy_of" text,
 	"own_unit" boolean DEFAULT false NOT NULL,
+	"unit_checked" boolean DEFAULT false NOT NULL,
 	"ratio" double precision,
 	"past_ratios" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"read_times" jsonb DEFAULT '[]'::jsonb NOT NULL,
@@ -186,6 +199,7 @@ ALTER TABLE "code_listings" ADD CONSTRAINT "code_listings_source_key_sources_key
 ALTER TABLE "code_listings" ADD CONSTRAINT "code_listings_code_id_codes_id_fk" FOREIGN KEY ("code_id") REFERENCES "public"."codes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "code_reports" ADD CONSTRAINT "code_reports_code_id_codes_id_fk" FOREIGN KEY ("code_id") REFERENCES "public"."codes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "codes" ADD CONSTRAINT "codes_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_source_key_sources_key_fk" FOREIGN KEY ("source_key") REFERENCES "public"."sources"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "families" ADD CONSTRAINT "families_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_source_key_sources_key_fk" FOREIGN KEY ("source_key") REFERENCES "public"."sources"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shops" ADD CONSTRAINT "shops_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -199,4 +213,5 @@ CREATE INDEX "synced_entries_account_id_list_revision_index" ON "synced_entries"
 CREATE INDEX "synced_entries_tombstones" ON "synced_entries" USING btree ("account_id","revision") WHERE deleted;--> statement-breakpoint
 CREATE INDEX "code_listings_code" ON "code_listings" USING btree ("code_id");--> statement-breakpoint
 CREATE INDEX "codes_game" ON "codes" USING btree ("game_id");--> statement-breakpoint
+CREATE INDEX "imports_by_source" ON "imports" USING btree ("source_key","id");--> statement-breakpoint
 CREATE INDEX "listings_by_family" ON "listings" USING btree ("family_number","source_key");
