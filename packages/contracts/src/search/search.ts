@@ -78,12 +78,8 @@ function bestHits(catalogue: Catalogue, ranks: Match[][], limit: number): Search
   return [...hits.values()];
 }
 
-export function dearestFirst<Entry extends { position: number }>(
-  catalogue: Catalogue,
-  entries: Entry[],
-): Entry[] {
-  return entries
-    .map((entry) => ({ entry, worth: catalogue.worthAt(entry.position) }))
+const dearestFirst = (catalogue: Catalogue, matches: Match[]): Match[] =>
+  matches
+    .map((match) => ({ match, worth: catalogue.worthAt(match.position) }))
     .sort((a, b) => b.worth - a.worth)
-    .map(({ entry }) => entry);
-}
+    .map(({ match }) => match);

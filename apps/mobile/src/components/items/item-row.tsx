@@ -1,0 +1,79 @@
+import type { Catalogue, Item } from '@evenhand/contracts';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { ChangeText } from '@/components/price/change-text';
+import { ItemTile } from '@/components/price/item-tile';
+import { Price } from '@/components/price/price';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { cn } from '@/lib/cn';
+import { itemOfRow, type FamilyRow } from './rows';
+import { sentenceCase } from './sentence-case';
+
+interface ItemRowProps {
+  catalogue: Catalogue;
+  row: FamilyRow;
+  now: number;
+  /** The row that Enter would pick. */
+  active: boolean;
+  /** Its detail stands beside the list. */
+  selected: boolean;
+  quantities: ReadonlyMap<string, number> | undefined;
+  onPick: (item: Item) => void;
+}
+
+export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
+  const { catalogue, row, now, active, selected, quantities, onPick } = props;
+  const item = itemOfRow(catalogue, row, now);
+  if (!item) return null;
+  const value = catalogue.value(item.id, now);
+  const added = quantities?.get(item.id);
+  return (
+    <ListRow
+      testID="item-row"
+      title={item.name}
+      detail={
+        row.showsWeek ? <ChangeText pct={value.change7d?.pct} /> : describe(row, value.disputed)
+      }
+      leading={
+        added ? (
+          <AddedTile count={added} />
+        ) : (
+          <ItemTile name={row.family.name} imageUrl={item.imageUrl} />
+        )
+      }
+      trailing={<Price value={value} now={now} className="max-w-[45%]" />}
+      selected={selected}
+      aria-current={active || selected}
+      className={cn(active && 'web:outline-1 web:-outline-offset-1 web:outline-faded')}
+      onPress={() => onPick(item)}
+    />
+  );
+});
+
+function describe({ family, alias, held }: FamilyRow, disputed: boolean): string | undefined {
+  const kind = family.qualifier ?? [family.rarity, family.category].filter(Boolean).join(' · ');
+  const facts = [
+    held && `×${held}`,
+    alias && `“${alias}”`,
+    (!alias || family.qualifier) && sentenceCase(kind),
+    disputed && 'Disputed',
+  ];
+  return facts.filter(Boolean).join(' · ') || undefined;
+}
+
+function AddedTile({ count }: { count: number }) {
+  return (
+    <View className="size-10 items-center justify-center rounded-control bg-action">
+      <Text
+        variant={count > 99 ? 'caption' : 'small'}
+        mono
+        bold
+        tone="on-action"
+        allowFontScaling={false}
+      >
+        ×{count}
+      </Text>
+    </View>
+  );
+}

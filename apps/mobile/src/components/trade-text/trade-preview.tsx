@@ -1,0 +1,58 @@
+import { SIDES, type Catalogue, type Item, type TradeText } from '@evenhand/contracts';
+import { Note } from '@/components/ui/note';
+import { SectionLabel } from '@/components/ui/section-label';
+import { SheetList } from '@/components/ui/sheet';
+import { ChoiceRow, MatchedRow, UnreadRow } from './part-rows';
+import { TradeTextTips } from './trade-text-tips';
+
+const TITLES = { give: 'You give', get: 'You get' };
+
+interface TradePreviewProps {
+  catalogue: Catalogue;
+  /** The text as it was read, and the same with the user's answers. Their parts run in parallel. */
+  read: TradeText;
+  answered: TradeText;
+  now: number;
+  onAnswer: (at: number, item: Item) => void;
+}
+
+/** What each part of the text was taken for. What was not understood comes first. */
+export function TradePreview({ catalogue, read, answered, now, onAnswer }: TradePreviewProps) {
+  const placesUnder = (side: string | null) =>
+    answered.parts.flatMap((part, at) =>
+      (part.kind === 'unread' ? null : part.side) === side ? at : [],
+    );
+  const group = (title: string, places: number[]) => (places.length > 0 ? [title, ...places] : []);
+  const sides = SIDES.map((side) => group(TITLES[side], placesUnder(side)));
+  const oneSided = sides.filter((rows) => rows.length > 0).length === 1;
+
+  function partRow(at: number) {
+    const asked = read.parts[at];
+    const part = answered.parts[at];
+    if (part?.kind === 'unread') return <UnreadRow part={part} />;
+    const matched = part?.kind === 'item' ? part : undefined;
+    if (asked?.kind === 'choice') {
+      return (
+        <ChoiceRow part={asked} answer={matched?.item} onAnswer={(item) => onAnswer(at, item)} />
+      );
+    }
+    if (!matched) return null;
+    return <MatchedRow part={matched} catalogue={catalogue} now={now} />;
+  }
+
+  return (
+    <SheetList
+      data={[...group('Left out', placesUnder(null)), ...sides.flat()]}
+      getItemType={(row) => typeof row}
+      renderItem={({ item: row }) =>
+        typeof row === 'string' ? <SectionLabel className="pt-4">{row}</SectionLabel> : partRow(row)
+      }
+      ListEmptyComponent={<TradeTextTips axes={catalogue.game.formAxes} />}
+      ListFooterComponent={
+        oneSided ? (
+          <Note className="p-4" text="Put “for” between what you give and what you get." />
+        ) : null
+      }
+    />
+  );
+}

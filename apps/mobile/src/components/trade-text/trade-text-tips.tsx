@@ -1,0 +1,33 @@
+import type { FormAxis } from '@evenhand/contracts';
+import { View } from 'react-native';
+import { SectionLabel } from '@/components/ui/section-label';
+import { Text } from '@/components/ui/text';
+
+const TIPS = [
+  ['for', 'Goes between the two sides'],
+  ['+ , and', 'Join the items on a side'],
+  ['2x', 'Says how many'],
+  ['my, their', 'Say whose, in either order'],
+];
+
+export function TradeTextTips({ axes }: { axes: readonly FormAxis[] }) {
+  const options = axes.flatMap((axis) => axis.options.slice(1).at(-1) ?? []);
+  const shorthand =
+    options.every(({ short }) => short) && options.map(({ short }) => short).join('');
+  const formTip = [shorthand || '', `Stands for ${options.map(({ label }) => label).join(' ')}`];
+  return (
+    <View>
+      <SectionLabel className="pt-4">Write it as in chat</SectionLabel>
+      {(shorthand ? [...TIPS, formTip] : TIPS).map(([words, meaning]) => (
+        <View key={words} className="flex-row gap-3 px-4 py-1.5">
+          <Text variant="small" mono bold className="w-[5.5rem]">
+            {words}
+          </Text>
+          <Text variant="small" tone="muted" className="flex-1">
+            {meaning}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
