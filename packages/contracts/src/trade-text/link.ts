@@ -1,5 +1,12 @@
 import { makeFamilyId, makeItemId, Slug, splitItemId } from '../core';
-import { MAX_TRADE_LINES, MAX_TRADE_QUANTITY, SIDES, type Side, type TradeLine } from '../trade';
+import {
+  linesOn,
+  MAX_TRADE_LINES,
+  MAX_TRADE_QUANTITY,
+  TRADE_SIDES,
+  type TradeSide,
+  type TradeLine,
+} from '../trade';
 
 export type TradeLink =
   { ok: true; gameId: string; lines: TradeLine[] } | { ok: false; message: string };
@@ -11,9 +18,8 @@ const LINE = /^(?:([1-9]\d{0,8})x)?([1-9]\d{0,8})(?:-([a-z0-9-]{1,100}))?$/;
  * take for formatting, and ends with the count of lines so that a link cut short is noticed.
  */
 export function tradeLinkParams(gameId: string, lines: readonly TradeLine[]) {
-  const write = (side: Side) =>
-    lines
-      .filter((line) => line.side === side)
+  const write = (side: TradeSide) =>
+    linesOn(lines, side)
       .map(({ itemId, quantity }) => {
         const { familyNumber, form } = splitItemId(itemId);
         return `${quantity > 1 ? `${quantity}x` : ''}${familyNumber}${form && `-${form}`}`;
@@ -31,7 +37,7 @@ export function readTradeLink(params: Readonly<Record<string, unknown>>): TradeL
   if (!game.success) return broken('does not name a game');
 
   const lines: TradeLine[] = [];
-  for (const side of SIDES) {
+  for (const side of TRADE_SIDES) {
     const read = readSide(game.data, side, params[side] ?? '');
     if (typeof read === 'string') return broken(read);
     lines.push(...read);
@@ -41,7 +47,7 @@ export function readTradeLink(params: Readonly<Record<string, unknown>>): TradeL
 }
 
 /** The side's lines, or what is wrong with them. */
-function readSide(gameId: string, side: Side, text: unknown): TradeLine[] | string {
+function readSide(gameId: string, side: TradeSide, text: unknown): TradeLine[] | string {
   if (typeof text !== 'string') return 'is damaged';
   const entries = text === '' ? [] : text.split('.', MAX_TRADE_LINES + 1);
   if (entries.length > MAX_TRADE_LINES) return `has more than ${MAX_TRADE_LINES} lines on a side`;

@@ -1,7 +1,7 @@
 import type { Catalogue } from '../catalogue';
 import { spelledExactly } from '../search/dictionary';
 import { suggestItems } from '../search/resolve';
-import { MAX_TRADE_LINES, type Side } from '../trade';
+import { MAX_TRADE_LINES, type TradeSide } from '../trade';
 import { readTradeLink } from './link';
 import { collectLines, unread, type ChoicePart, type TradeText, type TradeTextPart } from './parts';
 import { cutIntoPhrases, type Phrase } from './phrases';
@@ -60,7 +60,7 @@ function runParts(reader: Reader, { phrases, side, strayDivider }: Run, ask: boo
   return [...stray, ...pieces.map((piece) => phrasePart(reader, piece, side, ask))];
 }
 
-function phrasePart(reader: Reader, phrase: Phrase, side: Side, ask: boolean): TradeTextPart {
+function phrasePart(reader: Reader, phrase: Phrase, side: TradeSide, ask: boolean): TradeTextPart {
   const text = textOf(reader, phrase.tokens);
   if (!phrase.mention) {
     return (ask && suggestion(reader, phrase.tokens, side)) || unread(text, 'Not understood');
@@ -72,7 +72,7 @@ function phrasePart(reader: Reader, phrase: Phrase, side: Side, ask: boolean): T
     : { kind: 'choice', text, side, quantity, items };
 }
 
-function suggestion(reader: Reader, tokens: Token[], side: Side): ChoicePart | null {
+function suggestion(reader: Reader, tokens: Token[], side: TradeSide): ChoicePart | null {
   for (const { quantity, words } of countsOf(tokens.map(({ word }) => word)).reverse()) {
     const items = suggestItems(reader.catalogue, words.join(' '), reader.now);
     // In "2x mon", the count belongs to the name that is offered.

@@ -1,11 +1,17 @@
 import type { Item } from '../core';
-import { MAX_TRADE_LINES, MAX_TRADE_QUANTITY, type Side, type TradeLine } from '../trade';
+import {
+  linesOn,
+  MAX_TRADE_LINES,
+  MAX_TRADE_QUANTITY,
+  type TradeSide,
+  type TradeLine,
+} from '../trade';
 
 export interface ItemPart {
   kind: 'item';
   /** The words as they were typed. */
   text: string;
-  side: Side;
+  side: TradeSide;
   quantity: number;
   item: Item;
   /** A typo was forgiven. */
@@ -15,7 +21,7 @@ export interface ItemPart {
 export interface ChoicePart {
   kind: 'choice';
   text: string;
-  side: Side;
+  side: TradeSide;
   quantity: number;
   items: Item[];
 }
@@ -47,7 +53,7 @@ export function collectLines(found: TradeTextPart[]): TradeText {
   const parts = found.map((part) => {
     if (part.kind !== 'item') return part;
     const { side, item, quantity, text } = part;
-    const sameSide = lines.filter((line) => line.side === side);
+    const sameSide = linesOn(lines, side);
     const repeated = sameSide.find((line) => line.itemId === item.id);
     if (quantity < 1 || quantity + (repeated?.quantity ?? 0) > MAX_TRADE_QUANTITY) {
       return unread(text, `A line holds 1 to ${MAX_TRADE_QUANTITY} of an item`);

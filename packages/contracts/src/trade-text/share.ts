@@ -1,7 +1,7 @@
 import type { Catalogue } from '../catalogue';
 import { utcDate, type Item } from '../core';
 import { optionsOf, qualifiedName } from '../search';
-import type { Side, TradeLine } from '../trade';
+import { linesOn, type TradeLine, type TradeSide } from '../trade';
 import { parseTradeText, VERDICT_PREFIX } from './parse';
 
 interface Summary {
@@ -19,9 +19,8 @@ export function tradeShareText(
   now: number,
   { verdict, pricesAt, link }: Summary,
 ): string {
-  const write = (side: Side) =>
-    lines
-      .filter((line) => line.side === side)
+  const write = (side: TradeSide) =>
+    linesOn(lines, side)
       .map((line) => writeLine(catalogue, line, now))
       .join(', ');
   const dated = pricesAt === null ? '' : ` ${catalogue.game.name} prices of ${utcDate(pricesAt)}.`;

@@ -1,26 +1,25 @@
-import type { Side } from '../trade';
+import { otherSide, type TradeSide } from '../trade';
 import type { Phrase } from './phrases';
 import type { Role } from './tokens';
 
 /** Phrases that follow one another with no joining word between them. */
 export interface Run {
   phrases: Phrase[];
-  side: Side;
+  side: TradeSide;
   /** A second "for" before them, which a trade has no place for. */
   strayDivider: Phrase | undefined;
 }
 
-const other = (side: Side): Side => (side === 'give' ? 'get' : 'give');
 const dividerIn = (lead: Phrase[]) => lead.find(({ role }) => role === 'divider');
 
 /** What comes first is given and "for" changes sides, unless the words say whose it is. */
 export function assignSides(phrases: Phrase[]): Run[] {
   const runs = splitIntoRuns(phrases);
   const divide = runs.findIndex(({ lead }, at) => at > 0 && dividerIn(lead));
-  let side = other(sideNamed(runs[divide]?.lead ?? []) ?? 'get');
+  let side = otherSide(sideNamed(runs[divide]?.lead ?? []) ?? 'get');
   return runs.map(({ lead, body }, at) => {
     const named = sideNamed(lead);
-    side = named ?? (at === divide ? other(side) : side);
+    side = named ?? (at === divide ? otherSide(side) : side);
     const strayDivider = divide > 0 && at > divide && !named ? dividerIn(lead) : undefined;
     return { phrases: body, side, strayDivider };
   });
@@ -42,7 +41,7 @@ function splitIntoRuns(phrases: Phrase[]) {
   return runs;
 }
 
-function sideNamed(lead: Phrase[]): Side | null {
+function sideNamed(lead: Phrase[]): TradeSide | null {
   const among = (...roles: Role[]) =>
     lead.flatMap(({ role }) => (role && roles.includes(role) ? role : []));
   const owner = among('mine', 'theirs').at(-1);

@@ -1,6 +1,7 @@
 import {
   browseFamilies,
   createSearch,
+  holdingsOf,
   MAX_SEARCH_HITS,
   plural,
   type Catalogue,
@@ -65,7 +66,9 @@ export function browseRows(catalogue: Catalogue, browsing: Browsing, now: number
   const held = (title: string, entries: readonly InventoryEntry[]) =>
     section(
       title,
-      entries.flatMap(({ itemId, quantity }) => about(itemId, { held: quantity })),
+      holdingsOf(entries, catalogue).flatMap(({ itemId, quantity }) =>
+        about(itemId, { held: quantity }),
+      ),
     );
   const moved = (way: keyof Trends, most?: number) =>
     section(

@@ -1,4 +1,4 @@
-import { SIDES, type Catalogue, type Item, type TradeText } from '@evenhand/contracts';
+import { TRADE_SIDES, type Catalogue, type Item, type TradeText } from '@evenhand/contracts';
 import { Note } from '@/components/ui/note';
 import { SectionLabel } from '@/components/ui/section-label';
 import { SheetList } from '@/components/ui/sheet';
@@ -23,7 +23,7 @@ export function TradePreview({ catalogue, read, answered, now, onAnswer }: Trade
       (part.kind === 'unread' ? null : part.side) === side ? at : [],
     );
   const group = (title: string, places: number[]) => (places.length > 0 ? [title, ...places] : []);
-  const sides = SIDES.map((side) => group(TITLES[side], placesUnder(side)));
+  const sides = TRADE_SIDES.map((side) => group(TITLES[side], placesUnder(side)));
   const oneSided = sides.filter((rows) => rows.length > 0).length === 1;
 
   function partRow(at: number) {
