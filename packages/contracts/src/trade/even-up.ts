@@ -18,7 +18,7 @@ export interface EvenUp {
 }
 
 /** A row of the user's inventory. */
-export interface Holding {
+interface Holding {
   itemId: string;
   kind: 'owned' | 'wanted';
   quantity: number;
