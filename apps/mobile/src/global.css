@@ -22,6 +22,13 @@
 
 @layer theme {
   :root {
+    @variant web {
+      --font-sans: 'Lato_400Regular', system-ui, sans-serif;
+      --font-strong: 'Lato_700Bold', system-ui, sans-serif;
+      --font-mono: 'GeistMono_400Regular', ui-monospace, monospace;
+      --font-mono-strong: 'GeistMono_600SemiBold', ui-monospace, monospace;
+    }
+
     @variant dark {
       --color-page: #101010;
       --color-raised: #1d1a18;

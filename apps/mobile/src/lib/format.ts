@@ -10,6 +10,8 @@ export interface Locale {
 type Moment = number | string;
 
 export type Format = ReturnType<typeof createFormat>;
+/** A number, or an exact decimal. */
+export type Figure = Parameters<Format['full']>[0];
 
 /** Numbers and dates as a locale writes them. */
 export function createFormat(locale: Locale, uses24hourClock: boolean | null = null) {

@@ -1,9 +1,7 @@
 import { Text, type TextProps } from '@/components/ui/text';
 import type { Tone } from '@/components/ui/text.variants';
 import { useFormat } from '@/hooks/use-format';
-import type { Format } from '@/lib/format';
-
-type Figure = Parameters<Format['full']>[0];
+import type { Figure, Format } from '@/lib/format';
 
 interface ChangeTextProps extends TextProps {
   abs?: Figure | null;

@@ -14,20 +14,24 @@ interface StackScreenProps {
   title: string;
   /** Turn off for content that scrolls by itself. */
   scroll?: boolean;
+  /** Turn off where there is nothing to go back to. */
+  header?: boolean;
   children?: ReactNode;
 }
 
 /** A screen above the tabs, with a way back. Its content has no gutters. */
-export function StackScreen({ title, scroll = true, children }: StackScreenProps) {
+export function StackScreen({ title, scroll = true, header = true, children }: StackScreenProps) {
   const { bottom } = useSafeAreaInsets();
   return (
     <ScreenFrame title={title} className="max-w-column">
-      <View className="min-h-14 flex-row items-center gap-1 pr-4 pl-1 lg:min-h-20">
-        <IconButton icon={ArrowLeftIcon} label="Back" onPress={goBack} />
-        <Heading level={1} numberOfLines={1} className="flex-1">
-          {title}
-        </Heading>
-      </View>
+      {header && (
+        <View className="min-h-14 flex-row items-center gap-1 pr-4 pl-1 lg:min-h-20">
+          <IconButton icon={ArrowLeftIcon} label="Back" onPress={goBack} />
+          <Heading level={1} numberOfLines={1} className="flex-1">
+            {title}
+          </Heading>
+        </View>
+      )}
       {scroll ? (
         <FormScrollView
           keyboardShouldPersistTaps="handled"

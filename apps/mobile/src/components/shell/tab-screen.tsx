@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { GameSwitch } from '@/components/games/game-switch';
 import { Heading } from '@/components/ui/heading';
 import { IconButton } from '@/components/ui/icon-button';
 import { List, type ListProps } from '@/components/ui/list';
@@ -21,6 +22,7 @@ export function TabScreen({ title, children }: { title: string; children?: React
         >
           {title}
         </Heading>
+        <GameSwitch />
         <IconButton icon={GearSixIcon} label="Settings" onPress={() => router.push('/settings')} />
       </View>
       {children}

@@ -1,0 +1,3 @@
+@import '../src/global.css';
+
+@source '../src';

@@ -1,0 +1,18 @@
+import { Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { OverlayHost } from '@/components/shell/overlay-host';
+import { useAppliedTheme } from '@/hooks/use-theme';
+
+export { ErrorScreen as ErrorBoundary } from '@/components/shell/error-screen';
+
+export default function RootLayout() {
+  const theme = useAppliedTheme();
+  return (
+    <ThemeProvider value={theme}>
+      <StatusBar style={theme.dark ? 'light' : 'dark'} />
+      <OverlayHost>
+        <Stack screenOptions={{ headerShown: false }} />
+      </OverlayHost>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,1 @@
+export { GamePicker as default } from '@/components/games/game-picker';
