@@ -63,9 +63,11 @@ function signedInRoutes(ctx: Context, limit: RateLimit) {
       return { account, token };
     })
     .delete('/auth/session', ({ token }) => endSession(ctx, token).then(() => DONE), {
+      parse: 'none',
       detail: describeRoute('Sign out: revoke the bearer token', Done),
     })
     .delete('/me', ({ account }) => deleteAccount(ctx, account.id).then(() => DONE), {
+      parse: 'none',
       detail: describeRoute('Delete the account, its data and all its sign-ins', Done),
     })
     .get('/me/alerts', ({ account }) => alertSettingsOf(account), {

@@ -9,6 +9,7 @@ import type {
   HistoryBatch,
   ItemValues,
 } from '@evenhand/contracts';
+import type { AccountBackend } from './account-backend';
 
 /** A reply as it was sent, with the tag by which the server knows that version. */
 export interface Tagged<T> {
@@ -23,7 +24,7 @@ export interface OffsetBounds {
 }
 
 /** The app's own server. Every call either resolves with checked data or throws a BackendError. */
-export interface Backend {
+export interface Backend extends AccountBackend {
   games(): Promise<Game[]>;
   /** Resolves with `known` itself if that is still current. */
   catalogue(gameId: string, known?: Tagged<CatalogueWire>): Promise<Tagged<CatalogueWire>>;

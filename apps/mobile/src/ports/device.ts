@@ -9,6 +9,8 @@ export interface KeyValueStorage {
 /** What the services need from the phone or the browser. */
 export interface Device {
   storage: KeyValueStorage;
+  /** The keychain or keystore, where there is one. */
+  secrets: Pick<KeyValueStorage, 'getItem' | 'setItem'>;
   /** Runs one task at a time among everything that shares the storage, other tabs included. */
   exclusive<T>(task: () => Promise<T>): Promise<T>;
   /** Calls back when something else may have changed the key. Returns the way to stop. */

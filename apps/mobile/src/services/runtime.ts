@@ -3,6 +3,7 @@ import type { AdSlot } from '@/ports/ad-slot';
 import type { AlertChannel } from '@/ports/alert-channel';
 import type { Backend } from '@/ports/backend';
 import type { Device } from '@/ports/device';
+import { createAccount } from './account/account';
 import { createQueries, createQueryClient } from './cache/queries';
 import { createShelves } from './cache/shelves';
 import { createStoredCache } from './cache/stored-cache';
@@ -26,6 +27,7 @@ export function createRuntime({ backend, device, alertChannel, adSlot }: Ports) 
   const store: UserStore = createUserStore(device, shelves.vacate);
   const clock = createClock(store);
   const outbox = createOutbox(store);
+  const account = createAccount(backend, store, device);
   const queryClient = createQueryClient();
   const queries = createQueries(backend);
   const cache = createStoredCache(queryClient, shelves);
@@ -33,9 +35,11 @@ export function createRuntime({ backend, device, alertChannel, adSlot }: Ports) 
 
   backend.onServerTime(clock.correct);
   outbox.handle('code-report', (entry) => sendCodeReport(parts, entry));
+  outbox.handle('sync', account.deliver);
 
   return {
     ...parts,
+    account,
     newId: device.newId,
     ready: store.ready.then(cache.restore),
     /** A background task waits for this before it ends. */
@@ -46,6 +50,7 @@ export function createRuntime({ backend, device, alertChannel, adSlot }: Ports) 
       const stops = [
         store.follow(),
         outbox.start(),
+        account.start(),
         onlineManager.subscribe(flushIf),
         focusManager.subscribe(flushIf),
       ];

@@ -8,6 +8,7 @@ import {
 } from '@evenhand/contracts';
 import { createSignal } from '../../src/lib/signal';
 import { type Backend, BackendError, type OffsetBounds } from '../../src/ports/backend';
+import { createStandInAccounts } from './account';
 import { catalogueWire, GAME, LISTS, OTHER_GAME } from './catalogue';
 import { startingCodes, startingShop } from './live-data';
 
@@ -81,7 +82,9 @@ export function createStandInBackend(now = Date.now()) {
     return counted;
   }
 
+  const { accounts, calls } = createStandInAccounts(answer);
   const backend: Backend = {
+    ...calls,
     onServerTime: serverTime.subscribe,
     games: () => answer(() => [...data.games]),
     catalogue: (gameId) => answer(() => ({ wire: found(data.catalogues[gameId]), tag: null })),
@@ -105,6 +108,7 @@ export function createStandInBackend(now = Date.now()) {
 
   return {
     ...backend,
+    accounts,
     data,
     /** Every call fails in this way until it is set to null. With 'hang', none ever answers. */
     failWith(next: typeof failure) {

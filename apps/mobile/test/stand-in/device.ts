@@ -10,6 +10,7 @@ const MB = 1024 * 1024;
  */
 export function createMemoryDevice(saved: Record<string, string> = {}) {
   const values = new Map(Object.entries(saved));
+  const secrets = new Map<string, string>();
   const watchers = new Set<{ key: string; listener: () => void }>();
 
   const device = {
@@ -40,6 +41,11 @@ export function createMemoryDevice(saved: Record<string, string> = {}) {
         values.delete(key);
       },
       getAllKeys: async () => [...values.keys()],
+    },
+    secrets: {
+      values: secrets,
+      getItem: async (key: string) => secrets.get(key) ?? null,
+      setItem: async (key: string, value: string) => void secrets.set(key, value),
     },
     exclusive: oneAtATime(),
     newId: () => randomUUID(),

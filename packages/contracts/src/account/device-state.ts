@@ -43,7 +43,8 @@ export const SyncMarks = z.object({
   userId: z.string().nullable(),
   inventory: ListMarks,
   bells: ListMarks,
-  alertsSynced: z.boolean(),
+  /** The same for the alert settings. Null until they have met the account's. */
+  alertsStamp: z.number().nullable(),
 });
 export type SyncMarks = z.infer<typeof SyncMarks>;
 
@@ -51,5 +52,5 @@ export const NO_SYNC_MARKS: SyncMarks = {
   userId: null,
   inventory: { cursor: 0, stamps: {} },
   bells: { cursor: 0, stamps: {} },
-  alertsSynced: false,
+  alertsStamp: null,
 };

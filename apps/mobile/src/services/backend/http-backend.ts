@@ -11,6 +11,7 @@ import {
   ItemValues,
 } from '@evenhand/contracts';
 import { type Backend, BackendError } from '@/ports/backend';
+import { accountCalls } from '../account/http';
 import { createHttpClient } from './http-client';
 
 const game = (id: string) => `/games/${encodeURIComponent(id)}`;
@@ -19,6 +20,7 @@ const item = (id: string) => `/items/${encodeURIComponent(id)}`;
 export function createHttpBackend(baseUrl: string, timeLimitMs?: number): Backend {
   const { request, requestIfChanged, onServerTime } = createHttpClient(baseUrl, timeLimitMs);
   return {
+    ...accountCalls(request, baseUrl),
     onServerTime,
     games: () => request('/games', GameList),
     catalogue: (gameId, known) => requestIfChanged(`${game(gameId)}/items`, CatalogueWire, known),

@@ -6,6 +6,7 @@ import { amongTabs } from './tab-lock';
 // Browsers offer locks and `randomUUID` only over HTTPS and on localhost.
 export const device: Device = {
   storage: AsyncStorage,
+  secrets: AsyncStorage,
   exclusive: isSecureContext ? amongTabs : oneAtATime(),
   newId: isSecureContext ? () => crypto.randomUUID() : uuidFromRandomBytes,
   watch(key, listener) {
