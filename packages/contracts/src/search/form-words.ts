@@ -43,7 +43,7 @@ export function readingsOf(axes: readonly FormAxis[], words: string[]): Reading[
 }
 
 /** The options that spell out all of `text`, at most one from each axis: "nfr", "megaride". */
-function readOptions(
+export function readOptions(
   axes: readonly FormAxis[],
   text: string,
   taken: FormAxis[] = [],

@@ -11,6 +11,7 @@ export const FIT = {
   typo: 5,
   inside: 6,
   typoInPart: 7,
+  formAlone: 8,
 } as const;
 
 type Found = (at: number, fit: number) => void;

@@ -1,6 +1,6 @@
 import type { Catalogue } from '../catalogue';
 import { foldWords, type Family, type Item } from '../core';
-import { itemInForm, readingsOf, type Reading } from './form-words';
+import { itemInForm, readingsOf, readOptions, type Reading } from './form-words';
 import { FIT, scanAsTyped, scanInitials, scanTypos } from './matching';
 import { spellingsOf, type Owner, type Spellings } from './spellings';
 
@@ -36,6 +36,7 @@ export function createSearch(catalogue: Catalogue) {
     const hits = bestHits(catalogue, ranks, limit);
     if (hits.length >= Math.min(limit, ENOUGH_HITS)) return hits;
     collect(ranks, spellings, readings, scanTypos);
+    ranks.push(allInForm(catalogue, folded));
     return bestHits(catalogue, ranks, limit);
   };
 }
@@ -53,6 +54,14 @@ function collect(
       (ranks[rankOf(match)] ??= []).push(match);
     });
   }
+}
+
+/** "nfr", before any name has been typed. */
+function allInForm(catalogue: Catalogue, folded: string): Match[] {
+  const optionIds = readOptions(catalogue.game.formAxes, folded.replaceAll(' ', ''));
+  if (!optionIds) return [];
+  const reading = { name: [], optionIds, formFollows: false };
+  return catalogue.names.map((_, position) => ({ position, alias: null, fit: FIT.formAlone, reading }));
 }
 
 /** At an equal fit, words taken as a name beat words taken as a form, and a name a nickname. */

@@ -11,7 +11,7 @@ export interface Mention {
   /** More than one, where the words fit several items equally well. */
   items: Item[];
   quantity: number;
-  spelling: 'exact' | 'plural' | 'typo';
+  fit: 'exact' | 'plural' | 'noSuchForm' | 'typo';
   /** The count or the form is on the end where people seldom put it. */
   unusual: boolean;
 }
@@ -30,22 +30,27 @@ export function readMention(
   // "dark + blade" is not Dark Blade, but "2 +1 fruit storage" holds a plus of its own.
   const holdsMarks = (item: Item) => marks.every(({ raw }) => qualifiedName(item).includes(raw));
 
-  const spelled = (spelling: Mention['spelling'], lookUp: LookUp): Mention[] =>
+  const spelled = (fit: Mention['fit'], lookUp: LookUp): Mention[] =>
     counts.flatMap(({ quantity, readings, unusual }) => {
       const items = itemsRead(catalogue, readings, lookUp, now).filter(holdsMarks);
       if (items.length === 0) return [];
       const formFirst = readings.filter((reading) => !reading.formFollows);
       const formFollows = itemsRead(catalogue, formFirst, lookUp, now).length === 0;
-      return { items, quantity, spelling, unusual: unusual || formFollows };
+      return { items, quantity, fit, unusual: unusual || formFollows };
     });
 
   const sure = spelled('exact', spelledExactly)[0] ?? spelled('plural', spelledInPlural)[0];
-  if (sure || !typos) return sure;
+  if (sure) return sure;
 
-  // A real name in a form that it doesn't come in is no typo of some other name.
-  const isReal = counts.some(({ readings }) =>
-    readings.some(({ name }) => spelledExactly(catalogue, name.join('')).length > 0),
-  );
-  const guesses = isReal ? [] : spelled('typo', spelledNearly);
+  // "perm dark blade" is neither Permanent Dark and Blade, nor a typo of some other name.
+  for (const { quantity, readings, unusual } of counts) {
+    const formless = readings.map((reading) => ({ ...reading, optionIds: [] }));
+    const items = itemsRead(catalogue, formless, spelledExactly, now)
+      .filter(holdsMarks)
+      .flatMap(({ familyId }) => catalogue.forms(familyId));
+    if (items.length > 0) return { items, quantity, fit: 'noSuchForm', unusual };
+  }
+
+  const guesses = typos ? spelled('typo', spelledNearly) : [];
   return guesses.length === 1 ? guesses[0] : undefined;
 }

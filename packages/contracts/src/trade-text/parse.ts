@@ -65,10 +65,10 @@ function phrasePart(reader: Reader, phrase: Phrase, side: TradeSide, ask: boolea
   if (!phrase.mention) {
     return (ask && suggestion(reader, phrase.tokens, side)) || unread(text, 'Not understood');
   }
-  const { items, quantity, spelling } = phrase.mention;
+  const { items, quantity, fit } = phrase.mention;
   const [item] = items;
-  return item && items.length === 1
-    ? { kind: 'item', text, side, quantity, item, corrected: spelling === 'typo' }
+  return item && items.length === 1 && fit !== 'noSuchForm'
+    ? { kind: 'item', text, side, quantity, item, corrected: fit === 'typo' }
     : { kind: 'choice', text, side, quantity, items };
 }
 

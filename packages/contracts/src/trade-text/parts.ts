@@ -1,8 +1,8 @@
 import type { Item } from '../core';
 import {
-  linesOn,
+  
   MAX_TRADE_LINES,
-  MAX_TRADE_QUANTITY,
+  MAX_TRADE_QUANTITY, quantityOf, withAdded,
   type TradeSide,
   type TradeLine,
 } from '../trade';
@@ -49,18 +49,17 @@ export const unread = (text: string, reason: string): UnreadPart => ({
 
 /** Makes lines of the items. One that would break a trade's limits is left out, with the reason. */
 export function collectLines(found: TradeTextPart[]): TradeText {
-  const lines: TradeLine[] = [];
+  let lines: TradeLine[] = [];
   const parts = found.map((part) => {
     if (part.kind !== 'item') return part;
-    const { side, item, quantity, text } = part;
-    const sameSide = linesOn(lines, side);
-    const repeated = sameSide.find((line) => line.itemId === item.id);
-    if (quantity < 1 || quantity + (repeated?.quantity ?? 0) > MAX_TRADE_QUANTITY) {
-      return unread(text, `A line holds 1 to ${MAX_TRADE_QUANTITY} of an item`);
+    const line = { side: part.side, itemId: part.item.id, quantity: part.quantity };
+    const total = line.quantity + quantityOf(lines, line);
+    if (line.quantity < 1 || total > MAX_TRADE_QUANTITY) {
+      return unread(part.text, `A line holds 1 to ${MAX_TRADE_QUANTITY} of an item`);
     }
-    if (repeated) repeated.quantity += quantity;
-    else if (sameSide.length < MAX_TRADE_LINES) lines.push({ side, itemId: item.id, quantity });
-    else return unread(text, `A side holds at most ${MAX_TRADE_LINES} lines`);
+    const added = withAdded(lines, line);
+    if (!added) return unread(part.text, `A side holds at most ${MAX_TRADE_LINES} lines`);
+    lines = added;
     return part;
   });
   return { parts, lines };

@@ -10,7 +10,7 @@ export interface Phrase {
 }
 
 /** Two exact items cost less than one with a typo, unless nothing stands between them. */
-const COST = { role: 1, unusual: 2, exact: 20, plural: 30, runOn: 20, typo: 50, unknown: 100 };
+const COST = { role: 1, unusual: 2, exact: 20, plural: 30, runOn: 20, noSuchForm: 45, typo: 50, unknown: 100 };
 const MOST_NAME_TOKENS = 16;
 const MOST_MARKS_IN_NAME = 1;
 
@@ -53,7 +53,7 @@ function phrasesAt(catalogue: Catalogue, all: Token[], start: number, now: numbe
     const mention = readMention(catalogue, tokens, { now, typos });
     if (!mention) continue;
     const extra = (runOn ? COST.runOn : 0) + (mention.unusual ? COST.unusual : 0);
-    found.push({ phrase: { tokens, role: null, mention }, cost: COST[mention.spelling] + extra });
+    found.push({ phrase: { tokens, role: null, mention }, cost: COST[mention.fit] + extra });
   }
   return found;
 }

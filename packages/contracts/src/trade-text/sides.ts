@@ -16,9 +16,11 @@ const dividerIn = (lead: Phrase[]) => lead.find(({ role }) => role === 'divider'
 export function assignSides(phrases: Phrase[]): Run[] {
   const runs = splitIntoRuns(phrases);
   const divide = runs.findIndex(({ lead }, at) => at > 0 && dividerIn(lead));
-  let side = otherSide(sideNamed(runs[divide]?.lead ?? []) ?? 'get');
+  // "You give" is the reader, as on the Trade screen, unless the writer also says "I" or "my".
+  const you = phrases.some(({ role }) => role === 'me' || role === 'mine') ? 'them' : 'me';
+  let side = otherSide(sideNamed(runs[divide]?.lead ?? [], you) ?? 'get');
   return runs.map(({ lead, body }, at) => {
-    const named = sideNamed(lead);
+    const named = sideNamed(lead, you);
     side = named ?? (at === divide ? otherSide(side) : side);
     const strayDivider = divide > 0 && at > divide && !named ? dividerIn(lead) : undefined;
     return { phrases: body, side, strayDivider };
@@ -41,15 +43,14 @@ function splitIntoRuns(phrases: Phrase[]) {
   return runs;
 }
 
-function sideNamed(lead: Phrase[]): TradeSide | null {
+function sideNamed(lead: Phrase[], you: Role): TradeSide | null {
   const among = (...roles: Role[]) =>
     lead.flatMap(({ role }) => (role && roles.includes(role) ? role : []));
   const owner = among('mine', 'theirs').at(-1);
   if (owner) return owner === 'mine' ? 'give' : 'get';
 
-  const [subject] = among('me', 'them', 'you');
+  const [subject] = among('me', 'them', 'you').map((role) => (role === 'you' ? you : role));
   const verb = among('gives', 'gets').at(-1);
-  // "You give" is the reader, as on the Trade screen. A bare "you:" is the other trader.
   if (!verb) return subject ? (subject === 'me' ? 'give' : 'get') : null;
   // "Good trade?" names no side.
   if (!subject) return verb === 'gets' ? 'get' : null;

@@ -10,7 +10,7 @@ const WORDS = {
   you: 'you u',
   gives: 'give gives giving gave offer offers offering offered trade trades trading traded selling',
   gets: 'get gets getting got receive receiving want wants lf looking',
-  chat: `a an the this that it is are am was do did does should would will can of in to exchange
+  chat: `a an the what this that it is are am was do did does should would will can of in to exchange
     return wfl w l win fair lose loss worth good accept ok pls plz please help hi hey guys thanks ty`,
 };
 
@@ -45,7 +45,7 @@ const SYMBOLS = new Map([
   ['*', 'x'],
   ['\u00d7', 'x'],
 ]);
-const PUNCTUATION = /^[!-~\u00a1-\u00bf\u2000-\u206f\ufe0f]+$/;
+const PUNCTUATION = /^[\ufe0f!-~\u00a1-\u00bf\u2000-\u206f]+$/;
 
 /** `isName` lets an item that is called "Win" or "Help" outrank the small talk. */
 export function tokenize(text: string, isName: (word: string) => boolean): Token[] {
