@@ -1,6 +1,9 @@
+import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
 const project = (name: string, timeout: number) => ({
+  // The sync tests run the app's own services against this API.
+  resolve: { alias: { '@': fileURLToPath(new URL('../mobile/src', import.meta.url)) } },
   test: {
     name,
     include: [`test/${name}/**/*.test.ts`],

@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import { Problem } from './lib/problem';
 
-const commaList = z
-  .string()
-  .transform((text) => text.split(',').map((part) => part.trim()))
-  .pipe(z.array(z.url()))
-  .default([]);
+const commaList = <T>(each: z.ZodType<T, string>) =>
+  z
+    .string()
+    .transform((text) => text.split(',').map((part) => part.trim()))
+    .pipe(z.array(each));
 const count = (fallback: number) => z.coerce.number().int().positive().default(fallback);
 
 const Env = z.object({
@@ -15,7 +15,7 @@ const Env = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   HOST: z.string().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  WEB_ORIGINS: commaList,
+  WEB_ORIGINS: commaList(z.url({ protocol: /^https?$/ })).default([]),
   PROXY_HOPS: z.coerce.number().int().min(0).default(0),
   CONTACT_EMAIL: z.email().optional(),
   REPORTS_PER_MINUTE: count(30),
@@ -23,7 +23,8 @@ const Env = z.object({
   LOGIN_ISSUER: z.url().default('https://apis.roblox.com/oauth/'),
   LOGIN_CLIENT_ID: z.string().optional(),
   LOGIN_CLIENT_SECRET: z.string().optional(),
-  LOGIN_REDIRECT_URIS: commaList,
+  LOGIN_REDIRECT_URIS: commaList(z.url()).default([]),
+  LOGIN_PLATFORMS: commaList(z.enum(['ios', 'android', 'web'])).prefault('ios,android,web'),
 });
 export type Env = z.infer<typeof Env>;
 

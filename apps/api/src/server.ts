@@ -8,6 +8,7 @@ import type { Context } from './context';
 import { Problem } from './lib/problem';
 import { createReplyCache } from './plugins/reply-cache';
 
+const UPLOAD_TIME = 60 * SECOND;
 const DRAIN_TIME = 10 * SECOND;
 
 /** Serves the API. `stop` lets the requests under way finish. */
@@ -16,7 +17,10 @@ export async function startServer(ctx: Context) {
   const app = buildApp(ctx, cache);
   // The adapter's own `listen` hides a port that is taken, and exits by itself on a signal.
   const handler = toNodeHandler(app.fetch) as RequestListener;
-  const server = createServer(handler).listen(ctx.env.PORT, ctx.env.HOST);
+  const server = createServer({ requestTimeout: UPLOAD_TIME }, handler).listen(
+    ctx.env.PORT,
+    ctx.env.HOST,
+  );
   await once(server, 'listening').catch((error: Error) => {
     throw new Problem('unavailable', `${error.message}. Set PORT to a free port.`);
   });

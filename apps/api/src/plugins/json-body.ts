@@ -8,13 +8,19 @@ const WHAT = 'The request body';
 /** Reads every body as JSON within the size limit, which the Node adapter does not enforce. */
 export const jsonBodies = () =>
   new Elysia().onParse({ as: 'global' }, async ({ request, contentType }) => {
-    if (Number(request.headers.get('content-length')) > MAX_REQUEST_BYTES) {
-      throw tooLarge(WHAT, MAX_REQUEST_BYTES);
+    const stream = request.body;
+    try {
+      if (Number(request.headers.get('content-length')) > MAX_REQUEST_BYTES) {
+        throw tooLarge(WHAT, MAX_REQUEST_BYTES);
+      }
+      if (contentType !== 'application/json' || !stream) {
+        throw new Problem('invalid', 'Send a JSON body, with Content-Type: application/json.');
+      }
+      const chunks = stream.values({ preventCancel: true });
+      return JSON.parse(await readText(chunks, WHAT, MAX_REQUEST_BYTES)) as unknown;
+    } catch (error) {
+      // The rest is thrown away as it comes. Closing the socket would also lose the refusal.
+      stream?.pipeTo(new WritableStream()).catch(() => undefined);
+      throw error;
     }
-    if (contentType !== 'application/json' || !request.body) {
-      throw new Problem('invalid', 'Send a JSON body, with Content-Type: application/json.');
-    }
-    // Cancelling the stream would close the socket before the refusal is sent.
-    const chunks = request.body.values({ preventCancel: true });
-    return JSON.parse(await readText(chunks, WHAT, MAX_REQUEST_BYTES)) as unknown;
   });

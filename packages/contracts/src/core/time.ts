@@ -6,7 +6,7 @@ export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
 /** An instant on the wire and in storage. Rules take instants as epoch milliseconds. */
-export const Instant = z.iso.datetime({ offset: true });
+export const Instant = z.iso.datetime({ offset: true }).max(40);
 export const UtcDate = z.iso.date();
 
 export const toInstant = (at: number): string => new Date(at).toISOString();
