@@ -4,6 +4,7 @@ import { apiUrl } from '@/lib/api-url';
 import { createHttpBackend } from '@/services/backend/http-backend';
 import { createRuntime } from '@/services/runtime';
 import { device } from '@/services/storage/device';
+import { createAlertChannel } from './alerts/channel';
 
 /** The machine that served this bundle, which also runs the dev API. */
 const devServerHost =
@@ -12,4 +13,5 @@ const devServerHost =
 export const runtime = createRuntime({
   backend: createHttpBackend(apiUrl(devServerHost)),
   device,
+  alertChannel: createAlertChannel(),
 });

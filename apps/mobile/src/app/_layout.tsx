@@ -1,5 +1,6 @@
 import { Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { AlertWatcher } from '@/components/alerts/alert-watcher';
 import { OverlayHost } from '@/components/shell/overlay-host';
 import { useAppliedTheme } from '@/hooks/use-theme';
 
@@ -12,6 +13,7 @@ export default function RootLayout() {
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
       <OverlayHost>
         <Stack screenOptions={{ headerShown: false }} />
+        <AlertWatcher />
       </OverlayHost>
     </ThemeProvider>
   );
