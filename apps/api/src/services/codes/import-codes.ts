@@ -3,7 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Database } from '../../db/client';
 import { codeListings, codes } from '../../db/schema/codes';
-import type { SourceRow } from '../../db/schema/sources';
+import { sources, type SourceRow } from '../../db/schema/sources';
 import { Problem } from '../../lib/problem';
 import type { CodeRow } from '../../upstream/rows';
 import { applyRead, type ListRead } from '../sources/apply-read';
@@ -12,7 +12,7 @@ import { mergeEntries, toEntries, type Entry } from './entries';
 import { NO_REPORTS } from './standing';
 
 /** The list that holds the codes added one at a time. */
-const CURATOR_LIST = 'curator';
+const CURATOR_LIST = { id: 'curator-codes', name: 'Evenhand' };
 
 /** Takes a whole list: a code that it gave before and now leaves out counts as dropped. */
 export const importCodes = (ctx: Context, read: ListRead<CodeRow>) =>
@@ -40,8 +40,9 @@ export const importCodes = (ctx: Context, read: ListRead<CodeRow>) =>
 
 /** Adds or corrects one code. The curator's spelling and reward replace a list's. */
 export function addCode(ctx: Context, gameId: string, row: CodeRow) {
-  const read = { gameId, sourceId: CURATOR_LIST, rows: [row], measuredAt: ctx.now() };
+  const read = { gameId, sourceId: CURATOR_LIST.id, rows: [row], measuredAt: ctx.now() };
   return applyRead(ctx, 'codes', read, async ({ db }, source, at) => {
+    await db.update(sources).set(CURATOR_LIST).where(eq(sources.key, source.key));
     const entries = toEntries(gameId, [row], at);
     await saveEntries(db, gameId, entries, (known, given) =>
       mergeEntries({ ...given, wasActive: given.wasActive || known.wasActive }, known),

@@ -7,6 +7,7 @@ import { lockCode, toCode } from './codes';
 import { countReport, type Counts } from './reports';
 import { NO_REPORTS } from './standing';
 
+export const PERIODS = ['minute', 'hour', 'day'] as const;
 const PERIODS_SHOWN = 100;
 const { codeId, worked, createdAt, receivedAt, voided } = codeReports;
 
@@ -15,7 +16,7 @@ export async function summariseReports(
   ctx: Context,
   gameId: string,
   spelling: string,
-  period: 'minute' | 'hour' | 'day',
+  period: (typeof PERIODS)[number],
 ) {
   const code = await lockCode(ctx.db, gameId, spelling);
   const countOf = (kind: SQL) => sql`count(*) filter (where ${kind})`.mapWith(Number);

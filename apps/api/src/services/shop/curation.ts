@@ -7,7 +7,7 @@ import { shops, wares, type ShopRow } from '../../db/schema/shops';
 import type { ShopDefinition } from '../../games/definition';
 import { Problem } from '../../lib/problem';
 import type { StockRow } from '../../upstream/rows';
-import { changeGame, ensureGame } from '../games';
+import { changeGame, ensureGame, requireSlug } from '../games';
 import { confirmStock } from './import-stock';
 import { gameShops, pickShop } from './shops';
 import { addWares } from './wares';
@@ -30,6 +30,7 @@ export const defineShop = (
   given: Pick<ShopDefinition, 'id'> & Partial<ShopDefinition>,
 ) =>
   changeShops(ctx, gameId, async (db, all) => {
+    requireSlug(given.id, 'shop');
     const known = all.find(({ id }) => id === given.id);
     const { name, rotationMinutes, offsetMinutes = 0 } = given;
     if (known) {

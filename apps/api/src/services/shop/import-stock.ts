@@ -11,6 +11,7 @@ import {
   type WareRow,
 } from '../../db/schema/shops';
 import { sources } from '../../db/schema/sources';
+import { groupBy } from '../../lib/group';
 import type { StockRow } from '../../upstream/rows';
 import { applyRead, type ListRead } from '../sources/apply-read';
 import {
@@ -35,10 +36,10 @@ export const importStock = (ctx: Context, read: ListRead<StockRow>) =>
     const all = await gameShops(change, source.gameId);
     const warnings: string[] = [];
     const stocks = new Map<ShopRow, Stock>();
-    const placed = read.rows.map((row) => ({ ...row, soldBy: pickShop(all, row.shop) }));
+    const placed = groupBy(read.rows, (row) => pickShop(all, row.shop));
     for (const shop of all) {
-      const rows = placed.filter(({ soldBy }) => soldBy === shop);
-      if (rows.length > 0) stocks.set(shop, await addWares(change.db, shop, rows));
+      const rows = placed.get(shop);
+      if (rows) stocks.set(shop, await addWares(change.db, shop, rows));
       else warnings.push(`The feed gives no stock for ${shop.name}.`);
     }
 

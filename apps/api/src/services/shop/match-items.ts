@@ -9,6 +9,7 @@ import {
 } from '@evenhand/contracts';
 import type { FamilyRow } from '../../db/schema/items';
 import type { WareRow } from '../../db/schema/shops';
+import { groupBy, sole } from '../../lib/group';
 
 type Family = Pick<FamilyRow, 'number' | 'name' | 'forms' | 'mergedInto'>;
 
@@ -22,17 +23,15 @@ export function itemMatcher(gameId: string, axes: FormAxis[], families: Family[]
   const itemId = (family: Family, form: string) =>
     makeItemId(makeFamilyId(gameId, family.number), form);
 
-  const byName = new Map<string, Set<Family>>();
-  for (const family of families) {
-    const key = foldName(family.name);
-    byName.set(key, (byName.get(key) ?? new Set<Family>()).add(survivor(family.number) ?? family));
-  }
+  const byName = groupBy(families, ({ name }) => foldName(name));
+  const familiesNamed = (key: string) =>
+    new Set(byName.get(key)?.flatMap(({ number }) => survivor(number) ?? []));
 
   function itemsNamed(name: string): string[] {
     const words = foldWords(name).split(' ').filter(Boolean);
     return words.flatMap((_word, formWords) => {
       const label = words.slice(0, formWords).join('');
-      return [...(byName.get(words.slice(formWords).join('')) ?? [])].flatMap((family) =>
+      return [...familiesNamed(words.slice(formWords).join(''))].flatMap((family) =>
         family.forms
           .filter((form) => foldName(formLabel(axes, form)) === label)
           .map((form) => itemId(family, form)),
@@ -46,7 +45,6 @@ export function itemMatcher(gameId: string, axes: FormAxis[], families: Family[]
       const family = survivor(familyNumber);
       if (family?.forms.includes(form)) return itemId(family, form);
     }
-    const [only = null, another] = itemsNamed(ware.name);
-    return another ? null : only;
+    return sole(itemsNamed(ware.name)) ?? null;
   };
 }
