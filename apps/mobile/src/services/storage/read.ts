@@ -1,7 +1,8 @@
+import type { InventoryEntry } from '@evenhand/contracts';
 import * as z from 'zod';
 import { readJson } from '@/lib/read-json';
 import type { Device } from '@/ports/device';
-import { fromRow, InventoryRow, type LocalEntry } from './inventory-rows';
+import { fromRow, InventoryRow } from './inventory-rows';
 import { type Head, slotPages, type Snapshot } from './layout';
 import { MIGRATIONS, type StoredFields } from './migrations';
 import { defaultUserData, FIELD_NAMES, Fields, type UserData } from './schema';
@@ -74,8 +75,8 @@ function checkFields(stored: StoredFields, inspector: Inspector): Partial<UserDa
   return fields;
 }
 
-function checkRows(rows: unknown[], inspector: Inspector): LocalEntry[] {
-  const entries: LocalEntry[] = [];
+function checkRows(rows: unknown[], inspector: Inspector): InventoryEntry[] {
+  const entries: InventoryEntry[] = [];
   for (const stored of rows) {
     const row = inspector.accept(InventoryRow.safeParse(stored));
     if (row) entries.push(fromRow(row));

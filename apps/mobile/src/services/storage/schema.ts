@@ -5,6 +5,7 @@ import {
   DEFAULT_ALERT_SETTINGS,
   EMPTY_ALERT_LEDGER,
   Instant,
+  type InventoryEntry,
   ItemId,
   NO_SYNC_MARKS,
   ShopBell,
@@ -14,11 +15,6 @@ import {
 } from '@evenhand/contracts';
 import * as z from 'zod';
 import { OutboxEntry } from '../outbox/entries';
-import type { LocalEntry } from './inventory-rows';
-
-/** `syncedAt` is the `updatedAt` of the version that the account's server last acknowledged. */
-const LocalBell = ShopBell.extend({ syncedAt: Instant.optional() });
-export type LocalBell = z.infer<typeof LocalBell>;
 
 /** `synced` is false while the report still waits in the outbox. */
 const CodeAnswer = z.object({ worked: z.boolean(), createdAt: Instant, synced: z.boolean() });
@@ -33,7 +29,7 @@ export const Fields = z.object({
   currentGameId: Slug.nullable(),
   theme: z.enum(['system', 'light', 'dark']),
   serverOffsetMs: z.number(),
-  bells: z.array(LocalBell),
+  bells: z.array(ShopBell),
   alertSettings: AlertSettings,
   alertLedger: AlertLedger,
   /** Item ids by game, newest first. */
@@ -51,11 +47,9 @@ export type Fields = z.infer<typeof Fields>;
 
 export const FIELD_NAMES = Fields.keyof().options;
 
-export type { LocalEntry };
-
 export interface UserData extends Fields {
   /** Every game's entries, tombstones included. Edit in place and add at the end. */
-  inventory: LocalEntry[];
+  inventory: InventoryEntry[];
 }
 
 export const defaultUserData = (deviceId: string): UserData => ({

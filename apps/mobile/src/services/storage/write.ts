@@ -1,7 +1,8 @@
+import type { InventoryEntry } from '@evenhand/contracts';
 import * as z from 'zod';
 import { chunk } from '@/lib/chunk';
 import type { Device } from '@/ports/device';
-import { InventoryRow, type LocalEntry, toRow } from './inventory-rows';
+import { InventoryRow, toRow } from './inventory-rows';
 import { type Head, HEAD_KEY, ROWS_PER_PAGE, slotPages, type Snapshot } from './layout';
 import { FORMAT_VERSION } from './migrations';
 import { splitText } from './pages';
@@ -24,7 +25,7 @@ export function planWrite(data: UserData, before?: Snapshot): Plan {
   return [...fields, ['inventory', planInventory(data.inventory, before)]];
 }
 
-function planInventory(inventory: LocalEntry[], before?: Snapshot): PlannedPage[] {
+function planInventory(inventory: InventoryEntry[], before?: Snapshot): PlannedPage[] {
   const stored = before?.head.pages.inventory ?? [];
   if (inventory === before?.data.inventory) return stored.map((page) => ({ page }));
   const earlier = chunk(before?.data.inventory ?? [], ROWS_PER_PAGE);
