@@ -2,15 +2,17 @@ import Big from 'big.js';
 import { bestCase, stakesOf, totalsIn, worstCase, type Case, type Doubt } from './cases';
 import type { Judgement } from './judge';
 import { plusItem, verdictOf, ZERO, type Totals } from './outcome';
+import type { Span } from './priced-lines';
 
 /** The trade is a `verdict` when the item is worth more (`above`) or less than `price`. */
 export interface Tip {
   verdict: 'WIN' | 'LOSS';
   when: 'above' | 'below';
+  /** To four digits, or to the unit if that is finer. */
   price: Big;
 }
 
-export interface DecidingItem {
+export interface DecidingItem extends Span {
   itemId: string;
   /** By price. Empty where no item can tip the trade alone, and this one only swings it most. */
   tips: Tip[];
@@ -35,10 +37,10 @@ export function decidingItem(judgement: Judgement): DecidingItem | null {
       const rest = totalsIn(stakes, (doubt) => (doubt === suspect ? ZERO : cases[others](doubt)));
       const tips = tipsOf(suspect, rest, marginPct);
       if (tips.length === 0) continue;
-      return { itemId: suspect.itemId, tips, others: suspects.length > 1 ? others : null };
+      return { ...suspect, tips, others: suspects.length > 1 ? others : null };
     }
   }
-  return { itemId: widest.itemId, tips: [], others: 'middle' };
+  return { ...widest, tips: [], others: 'middle' };
 }
 
 /** Each edge of the margin that the trade crosses as one price goes from its low to its high. */
@@ -55,6 +57,7 @@ function tipsOf(doubt: Doubt, rest: Totals, marginPct: number): Tip[] {
     // Solves get = ratio × give for the item's price.
     const ratio = new Big(verdict === 'WIN' ? marginPct : -marginPct).times(0.01).plus(1);
     const slope = new Big(doubt.get).minus(ratio.times(doubt.give));
-    return { verdict, when, price: ratio.times(rest.give).minus(rest.get).div(slope) };
+    const price = ratio.times(rest.give).minus(rest.get).div(slope);
+    return { verdict, when, price: price.prec(Math.max(4, price.e + 1)) };
   });
 }

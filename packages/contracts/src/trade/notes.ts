@@ -1,22 +1,19 @@
 import type { Game } from '../core';
-import { linesOn, TRADE_SIDES, type TradeSide } from './lines';
+import type { TradeLine } from './lines';
 import type { PricedLine } from './priced-lines';
 
-export type TradeNote =
-  | { kind: 'falling'; itemId: string; pct: number }
-  | { kind: 'slots'; side: TradeSide; count: number; slots: number };
+// Things worth knowing before accepting. Neither changes the verdict.
 
 const FALL_PCT = -10;
 
-/** What is worth knowing before accepting. None of it changes the verdict. */
-export function tradeNotes(lines: readonly PricedLine[], { tradeSlots: slots }: Game): TradeNote[] {
-  const falling = linesOn(lines, 'get').flatMap(({ itemId, value }): TradeNote[] => {
-    const pct = value.change7d?.pct ?? 0;
-    return pct <= FALL_PCT ? [{ kind: 'falling', itemId, pct }] : [];
-  });
-  const crowded = TRADE_SIDES.flatMap((side): TradeNote[] => {
-    const count = linesOn(lines, side).reduce((sum, line) => sum + line.quantity, 0);
-    return slots !== null && count > slots ? [{ kind: 'slots', side, count, slots }] : [];
-  });
-  return [...falling, ...crowded];
+/** The week's change in an item that the user would get, if it has fallen by a tenth or more. */
+export function weeklyFall({ side, value }: PricedLine): number | null {
+  const pct = value.change7d?.pct ?? 0;
+  return side === 'get' && pct <= FALL_PCT ? pct : null;
+}
+
+/** How many more items one side's lines hold than the game has slots for. */
+export function slotsOver(lines: readonly TradeLine[], { tradeSlots }: Game): number {
+  const count = lines.reduce((sum, line) => sum + line.quantity, 0);
+  return Math.max(0, count - (tradeSlots ?? count));
 }

@@ -1,0 +1,63 @@
+import { formLabel, weeklyFall, type Catalogue, type TradeLine } from '@evenhand/contracts';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { AgeLabel } from '@/components/price/age-label';
+import { ItemTile } from '@/components/price/item-tile';
+import { ageTone, priceText } from '@/components/price/price-text';
+import { ValueBadges } from '@/components/price/value-badges';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useFormat } from '@/hooks/use-format';
+import type { OpenSheet } from './trade-sheets';
+import { itemName } from './words';
+
+interface LineRowProps {
+  line: TradeLine;
+  catalogue: Catalogue;
+  now: number;
+  onOpen: (sheet: OpenSheet) => void;
+}
+
+export const LineRow = memo(function LineRow({ line, catalogue, now, onOpen }: LineRowProps) {
+  const format = useFormat();
+  const { side, itemId, quantity } = line;
+  const item = catalogue.item(itemId);
+  const value = catalogue.value(itemId, now);
+  const name = (item && catalogue.family(item.familyId)?.name) ?? itemName(catalogue, itemId);
+  const kind = item && [formLabel(catalogue.game.formAxes, item.form), item.qualifier];
+  const detail = kind?.filter(Boolean).join(' · ');
+  const fall = weeklyFall({ ...line, value });
+
+  return (
+    <Touchable
+      testID="trade-line"
+      className="flex-row gap-2 border-b border-line/60 py-2.5"
+      onPress={() => onOpen({ kind: 'line', side, itemId })}
+    >
+      <ItemTile name={name} imageUrl={item?.imageUrl} size={32} />
+      <View className="flex-1 gap-0.5">
+        {detail ? (
+          <Text variant="caption" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
+        <Text variant="small" bold numberOfLines={3}>
+          {name}
+        </Text>
+        {value.status !== 'unpriced' || quantity > 1 ? (
+          <Text variant="small" mono tone={ageTone(value.measuredAt, now)}>
+            {quantity > 1 && `${quantity} × `}
+            {value.status === 'unpriced' ? '?' : priceText(value, format)}
+          </Text>
+        ) : null}
+        <AgeLabel measuredAt={value.measuredAt} now={now} />
+        <ValueBadges value={value} now={now} />
+        {fall !== null && (
+          <Text variant="caption" tone="loss">
+            Falling: {format.percent(fall)} in a week
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+});

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useTabClearance } from '@/components/shell/clearance';
+import { useRuntime } from '@/hooks/use-runtime';
+import { useWide } from '@/hooks/use-wide';
+import { AdBanner } from './ad-banner';
+
+/** At the largest text sizes the verdict still leaves the sides room to scroll. */
+const VERDICT_SHARE = 0.4;
+const FOOT = 16;
+
+type TradeLayoutProps = Record<'verdict' | 'details' | 'sides' | 'actions', ReactNode>;
+
+/** The verdict hangs from the top and the ad stands at the foot, so only the sides give way. */
+export function TradeLayout({ verdict, details, sides, actions }: TradeLayoutProps) {
+  const { adSlot } = useRuntime();
+  const { height } = useWindowDimensions();
+  const wide = useWide();
+  const clearance = useTabClearance();
+  const foot = { paddingBottom: FOOT + (adSlot ? 0 : clearance) };
+
+  return (
+    <>
+      {wide ? (
+        <View className="flex-1 flex-row gap-4">
+          <ScrollView className="w-108 shrink-0 grow-0" contentContainerStyle={foot}>
+            <View className="gap-3 px-4">
+              {verdict}
+              {details}
+              {actions}
+            </View>
+          </ScrollView>
+          <ScrollView className="flex-1" contentContainerStyle={foot}>
+            <View className="px-4">{sides}</View>
+          </ScrollView>
+        </View>
+      ) : (
+        <>
+          <ScrollView
+            alwaysBounceVertical={false}
+            className="shrink-0 grow-0"
+            style={{ maxHeight: height * VERDICT_SHARE }}
+          >
+            <View className="px-4">{verdict}</View>
+          </ScrollView>
+          <ScrollView className="flex-1" contentContainerStyle={foot}>
+            <View className="gap-3 px-4 pt-3">
+              {details}
+              {sides}
+              {actions}
+            </View>
+          </ScrollView>
+        </>
+      )}
+      {adSlot && (
+        <View className="px-4 pt-2" style={{ marginBottom: clearance }}>
+          <AdBanner slot={adSlot} />
+        </View>
+      )}
+    </>
+  );
+}

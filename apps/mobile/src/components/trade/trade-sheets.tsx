@@ -1,0 +1,92 @@
+import {
+  linesOn,
+  MAX_TRADE_LINES,
+  withLine,
+  type Catalogue,
+  type Judgement,
+  type TradeLine,
+  type TradeSide,
+} from '@evenhand/contracts';
+import { ItemPicker } from '@/components/items/item-picker';
+import { TradeTextSheet } from '@/components/trade-text/trade-text-sheet';
+import { Sheet } from '@/components/ui/sheet';
+import { toast } from '@/components/ui/toast';
+import { useTrade } from '@/hooks/use-trade';
+import { EvenUpChoices } from './even-up-choices';
+import { LineEditor } from './line-editor';
+import { ShareOptions } from './share-options';
+import { VerdictReasons } from './verdict-reasons';
+import { itemName, SIDE_NAMES } from './words';
+
+export type OpenSheet =
+  | { kind: 'picker'; side: TradeSide }
+  | { kind: 'line'; side: TradeSide; itemId: string }
+  | { kind: 'text' | 'even-up' | 'why' | 'share'; side?: undefined };
+
+interface TradeSheetsProps {
+  sheet: OpenSheet | null;
+  onChange: (sheet: OpenSheet | null) => void;
+  judgement: Judgement | null;
+  catalogue: Catalogue;
+  now: number;
+}
+
+/** All that is one tap away from Trade. One sheet is open at a time. */
+export function TradeSheets({ sheet, onChange, judgement, catalogue, now }: TradeSheetsProps) {
+  const { lines, edit, replace } = useTrade(catalogue.game.id);
+  const onClose = () => onChange(null);
+  const shown = (kind: OpenSheet['kind']) => ({ open: sheet?.kind === kind, onClose });
+  const side = sheet?.side ?? 'give';
+  const onSide = linesOn(lines, side);
+  const line = sheet?.kind === 'line' && onSide.find(({ itemId }) => itemId === sheet.itemId);
+  const judged = judgement && { judgement, catalogue, now };
+
+  function fill(typed: TradeLine[]) {
+    const undo = replace(typed);
+    if (undo) toast('Trade replaced', { undo });
+  }
+
+  return (
+    <>
+      <ItemPicker
+        {...shown('picker')}
+        title={SIDE_NAMES[side]}
+        catalogue={catalogue}
+        quantities={new Map(onSide.map(({ itemId, quantity }) => [itemId, quantity]))}
+        maxLines={MAX_TRADE_LINES}
+        onChange={({ id }, quantity) =>
+          edit((all) => withLine(all, { side, itemId: id, quantity }))
+        }
+      />
+      <TradeTextSheet {...shown('text')} catalogue={catalogue} onFill={fill} />
+      <Sheet
+        open={Boolean(line)}
+        onClose={onClose}
+        title={line ? itemName(catalogue, line.itemId) : ''}
+      >
+        {line && (
+          <LineEditor
+            line={line}
+            catalogue={catalogue}
+            now={now}
+            onItemChanged={(itemId) => onChange({ kind: 'line', side, itemId })}
+            onDone={onClose}
+          />
+        )}
+      </Sheet>
+      {judged && (
+        <>
+          <Sheet {...shown('even-up')} title="Even it up">
+            <EvenUpChoices {...judged} onDone={onClose} />
+          </Sheet>
+          <Sheet {...shown('why')} title={`Why ${judged.judgement.verdict}?`}>
+            <VerdictReasons {...judged} />
+          </Sheet>
+          <Sheet {...shown('share')} title="Share this trade">
+            <ShareOptions {...judged} onDone={onClose} />
+          </Sheet>
+        </>
+      )}
+    </>
+  );
+}
