@@ -16,8 +16,14 @@ import {
 import * as z from 'zod';
 import { OutboxEntry } from '../outbox/entries';
 
-/** `synced` is false while the report still waits in the outbox. */
-const CodeAnswer = z.object({ worked: z.boolean(), createdAt: Instant, synced: z.boolean() });
+const CodeAnswer = z.object({
+  worked: z.boolean(),
+  createdAt: Instant,
+  /** False while the report still waits in the outbox. */
+  synced: z.boolean(),
+  /** How many had given the same answer before, so that the card never counts this one twice. */
+  countBefore: z.number().int().optional(),
+});
 export type CodeAnswer = z.infer<typeof CodeAnswer>;
 
 /**
