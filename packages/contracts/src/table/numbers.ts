@@ -3,7 +3,7 @@ import { quoteCell, TableError, type Table, type TableRow } from './table';
 export type DecimalMark = '.' | ',';
 
 const POWERS: Record<string, number> = { k: 3, m: 6, b: 9, t: 12 };
-const PARTS = /^([+-]?)([\d.,][\d.,' ]{0,39}?)(?:e([+-]?\d{1,3})| ?([kmbt]))?$/;
+const PARTS = /^([+-]?)([\d.,][\d.,' ]{0,39}?)(?:e([+-]?0?\d\d?)| ?([kmbt]))?$/;
 const DIGITS: Record<DecimalMark, RegExp> = {
   '.': /^(\d*|[1-9]\d{0,2}(?:[,' ]\d{3})+)(?:\.(\d+))?$/,
   ',': /^(\d*|[1-9]\d{0,2}(?:[.' ]\d{3})+)(?:,(\d+))?$/,
@@ -16,7 +16,10 @@ export function parseNumber(text: string, mark: DecimalMark = '.'): number | und
   if (WHOLE.test(text)) return Number(text);
   const plain = text.normalize('NFKC').trim().toLowerCase().replaceAll('’', "'");
   const [, sign, digits, exponent, suffix = ''] = PARTS.exec(plain) ?? [];
-  const match = digits === undefined ? null : DIGITS[mark].exec(digits);
+  if (digits === undefined) return undefined;
+  // A spreadsheet leaves 1.5k as it was typed, whichever mark it gives to bare numbers.
+  const match =
+    DIGITS[mark].exec(digits) ?? (suffix && DIGITS[mark === '.' ? ',' : '.'].exec(digits));
   if (!match) return undefined;
   const [, whole = '', fraction = '0'] = match;
   // Moving the point in the text keeps 4.1m exact, where 4.1 * 1e6 is 4099999.9999999995.
@@ -35,7 +38,7 @@ export function settleDecimalMark<Column extends string>(
 ): DecimalMark {
   const show = (row: TableRow<Column>) => quoteCell(row.cells[column]);
   const { points, commas, unclear } = sortByMark(rows, column);
-  // A spreadsheet leaves 1.5k as it was typed, so only bare numbers can contradict each other.
+  // Only bare numbers can contradict each other.
   const [point, comma] = [points, commas].map((group) =>
     group.find((row) => /\d$/.test(row.cells[column])),
   );
@@ -45,9 +48,10 @@ export function settleDecimalMark<Column extends string>(
         `comma (${show(comma)}). Use one of them throughout.`,
     );
   }
+  if (!unclear) return comma ? ',' : '.';
   if (commas.length > 0 && points.length === 0) return ',';
   const usesPoint = points.length > 0 || separator === null || separator === ',';
-  if (!unclear || (usesPoint && commas.length === 0)) return '.';
+  if (usesPoint && commas.length === 0) return '.';
   throw new TableError(
     `Row ${unclear.line}: the mark in ${show(unclear)} could separate thousands or decimals. ` +
       'Leave it out for thousands, or add a 0 after the decimals.',
@@ -60,8 +64,9 @@ function sortByMark<Column extends string>(rows: TableRow<Column>[], column: Col
   let unclear: TableRow<Column> | undefined;
   for (const row of rows) {
     if (!HAS_MARK.test(row.cells[column])) continue;
-    const byPoint = parseNumber(row.cells[column], '.') !== undefined;
-    const byComma = parseNumber(row.cells[column], ',') !== undefined;
+    const bare = row.cells[column].replace(/[kmbt]$/i, '');
+    const byPoint = parseNumber(bare, '.') !== undefined;
+    const byComma = parseNumber(bare, ',') !== undefined;
     if (byPoint && byComma) unclear ??= row;
     else if (byPoint) points.push(row);
     else if (byComma) commas.push(row);

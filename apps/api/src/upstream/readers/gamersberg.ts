@@ -13,7 +13,6 @@ import {
   RecordName,
   unreadable,
 } from '../formats/records';
-import { shareIdsAcrossForms } from '../identity';
 import type { Reader, ValueRow } from '../rows';
 
 const Entry = z.looseObject({
@@ -29,7 +28,7 @@ export const gamersberg = {
   kind: 'values',
   read(text) {
     const { records, warnings } = readRecords(readEvents(text), Entry);
-    return pricedReading(shareIdsAcrossForms(describeAsPhysical(records.map(toRow))), warnings);
+    return pricedReading(describeAsPhysical(records.map(toRow)), warnings);
   },
 } satisfies Reader;
 

@@ -1,10 +1,8 @@
 import { parsePrice, settleDecimalMark, TableError, type Table } from '@evenhand/contracts';
 import { webAddress } from '../fields';
-import { shareIdsAcrossForms } from '../identity';
 import type { Reader, ReadOptions, ValueReading, ValueRow } from '../rows';
 import { dateReader } from '../sheets/dates';
 import { formReader } from '../sheets/forms';
-import { withoutRepeats } from '../sheets/repeats';
 import { mapRows, optionalCell, readSheet, requiredCell } from '../sheets/sheet';
 
 const SHAPE = {
@@ -27,15 +25,12 @@ function readValues(sheet: Table<Column>, { formAxes }: ReadOptions): ValueReadi
   const warnings: string[] = [];
   const table = withoutTotal(sheet, warnings);
   const forms = formReader(formAxes);
-  const all = readRows(table, forms.read);
-  const rows = shareIdsAcrossForms(withoutRepeats(all));
+  const rows = readRows(table, forms.read);
 
-  const badImage = table.rows.find(({ cells }, at) => cells.image_url && !all[at]?.imageUrl);
+  const badImage = table.rows.find(({ cells }, at) => cells.image_url && !rows[at]?.imageUrl);
   if (badImage) {
     warnings.push(`Left out images that are not http(s) addresses, first in row ${badImage.line}.`);
   }
-  if (rows.length < all.length)
-    warnings.push(`Repeated rows left out: ${all.length - rows.length}.`);
   if (forms.added.length === 0) return { rows, warnings };
   warnings.push(`New forms: ${forms.added.join(', ')}.`);
   return { rows, warnings, formAxes: forms.axes };
