@@ -112,6 +112,17 @@ CREATE TABLE "listings" (
 	CONSTRAINT "listings_key" PRIMARY KEY("source_key","number")
 );
 --> statement-breakpoint
+CREATE TABLE "host_waits" (
+	"host" text PRIMARY KEY NOT NULL,
+	"until" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "robots_files" (
+	"origin" text PRIMARY KEY NOT NULL,
+	"body" text NOT NULL,
+	"read_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
