@@ -5,6 +5,14 @@ import type { FamilyRow, ListingRow } from './items';
 import { sourceReference, type SourceRow } from './sources';
 import type { FigureRow } from './values';
 
+/** In the list's own unit. Null is unpriced. */
+export interface PriceMove {
+  name: string;
+  form: string;
+  from: number;
+  to: number | null;
+}
+
 export interface ImportReport {
   rows: number;
   priced: number;
@@ -13,6 +21,7 @@ export interface ImportReport {
   newItems: number;
   /** Records that wait for the curator to say which item they are. */
   ambiguous: number;
+  largestMoves: PriceMove[];
   warnings: string[];
   holdReason: string | null;
 }
@@ -23,7 +32,12 @@ export interface RatioChange extends Pick<SourceRow, 'key' | 'ratio' | 'pastRati
 
 /** What an import replaced, which is all that undoing it needs. */
 export interface ImportJournal {
-  source: { readTimes: number[]; lastChangeAt: number | null; lastSuccessAt: number | null };
+  source: {
+    readTimes: number[];
+    unitChecked: boolean;
+    lastChangeAt: number | null;
+    lastSuccessAt: number | null;
+  };
   ratios: RatioChange[];
   /** Listings numbered above this came with the import, as did all of their figures. */
   lastListing: number;

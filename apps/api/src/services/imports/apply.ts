@@ -49,6 +49,7 @@ export async function applyPlan(ctx: Context, plan: ImportPlan): Promise<ImportJ
   return {
     source: {
       readTimes: source.readTimes,
+      unitChecked: source.unitChecked,
       lastChangeAt: source.lastChangeAt?.getTime() ?? null,
       lastSuccessAt: source.lastSuccessAt?.getTime() ?? null,
     },

@@ -1,4 +1,5 @@
 import { DAY, median } from '@evenhand/contracts';
+import type { PriceMove } from '../../db/schema/imports';
 import type { SourceRow } from '../../db/schema/sources';
 import type { ListFigures } from '../values/figure-store';
 import { dayOf } from '../values/runs';
@@ -8,9 +9,19 @@ const MAX_MEDIAN_MOVE = 0.5;
 const OTHER_UNIT_FACTOR = 2;
 const SHORT_LIST_SHARE = 0.8;
 export const FROZEN_DAYS = 14;
+const MOVES_SHOWN = 10;
 
-export function sweepingMove(moves: readonly number[]): string | undefined {
-  const move = moves.length < MIN_SAMPLE ? 0 : median(moves);
+/** As a share of the earlier price. Losing its price is as large a move as falling to nothing. */
+const sizeOf = ({ from, to }: PriceMove): number => Math.abs((to ?? 0) - from) / from;
+
+export const largestMoves = (moves: readonly PriceMove[]): PriceMove[] =>
+  moves
+    .filter(({ from, to }) => from !== to)
+    .sort((a, b) => sizeOf(b) - sizeOf(a))
+    .slice(0, MOVES_SHOWN);
+
+export function sweepingMove(moves: readonly PriceMove[]): string | undefined {
+  const move = moves.length < MIN_SAMPLE ? 0 : median(moves.map(sizeOf));
   if (move <= MAX_MEDIAN_MOVE) return undefined;
   return `Its prices moved ${Math.round(move * 100)}% at the median, over ${moves.length} items.`;
 }

@@ -12,6 +12,8 @@ import { planImport, type Delivery, type ImportPlan } from './plan';
 
 const MAX_WARNINGS = 20;
 
+export const heldNotice = (id: number): string => `Import ${id} is held.`;
+
 export interface ValueImport extends Delivery {
   gameId: string;
   sourceId: string;
@@ -55,7 +57,7 @@ export function importValues(outer: Context, request: ValueImport): Promise<Impo
       reading: journal ? null : reading,
     });
     if (holdReason) {
-      const lastError = `Import ${id} is held. ${holdReason}`;
+      const lastError = `${heldNotice(id)} ${holdReason}`;
       await ctx.db.update(sources).set({ lastError }).where(eq(sources.key, source.key));
     }
     const ratio = source.ownUnit ? plan.own.source.ratio : null;

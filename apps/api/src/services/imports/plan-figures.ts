@@ -1,4 +1,5 @@
 import { DAY } from '@evenhand/contracts';
+import type { PriceMove } from '../../db/schema/imports';
 import { seriesOf, type ListFigures } from '../values/figure-store';
 import { addMeasurement, dayOf } from '../values/runs';
 import type { Entry } from './link';
@@ -31,8 +32,8 @@ export function addEntries(
     changed: 0,
     /** Measurements left out because a later one on their day says otherwise. */
     overtaken: 0,
-    /** Each price's move as a share of the list's previous one. Losing its price counts as 1. */
-    moves: [] as number[],
+    /** One for each figure that had a price before, moved or not. */
+    moves: [] as PriceMove[],
   };
   for (const { record, listing } of entries) {
     for (const [form, measurements] of record.forms) {
@@ -41,7 +42,8 @@ export function addEntries(
       const newest = measurements.at(-1);
       const day = dayOf(newest?.measuredAt ?? 0);
       const previous = (runs.findLast((run) => run.firstDay <= day) ?? runs[0])?.value;
-      if (previous) outcome.moves.push(Math.abs((newest?.value ?? 0) - previous) / previous);
+      if (previous)
+        outcome.moves.push({ name: record.name, form, from: previous, to: newest?.value ?? null });
       for (const seen of measurements)
         if (!addMeasurement(runs, seen, lastReadOn)) outcome.overtaken += 1;
       if (runs.at(-1)?.value !== before) outcome.changed += 1;

@@ -19,6 +19,7 @@ import {
   FROZEN_DAYS,
   isFrozen,
   isOtherUnit,
+  largestMoves,
   otherUnitReason,
   shortList,
   sweepingMove,
@@ -78,6 +79,7 @@ export async function planImport(
     changed,
     newItems: items.families.created.length,
     ambiguous: items.entries.filter(({ listing }) => listing.familyNumber === null).length,
+    largestMoves: largestMoves(moves),
     warnings,
     holdReason: sweepingMove(moves) ?? unit.doubt ?? null,
   };

@@ -1,12 +1,9 @@
-import { furtherApart } from '@evenhand/contracts';
 import type { ListingRow } from '../../db/schema/items';
 import { groupBy, sole } from '../../lib/group';
-import { contradict, likeness, nameKey, traitsKey } from '../items/names';
+import { contradict, nameKey, traitsKey } from '../items/names';
 import type { ListFigures } from '../values/figure-store';
+import { isRespelling, isSteady } from './continuity';
 import type { ListRecord } from './records';
-
-const RESPELLING = 0.8;
-const SAME_PRICE_SHARE = 0.25;
 
 type Entry = ListRecord | ListingRow;
 
@@ -44,11 +41,7 @@ export function recognise(
   const priceHolds = (record: ListRecord, listing: ListingRow) =>
     [...record.forms].some(([form, [seen]]) => {
       const before = figures.get(listing.number)?.get(form)?.runs.at(-1)?.value;
-      return (
-        before != null &&
-        seen?.value != null &&
-        !furtherApart(before, seen.value, SAME_PRICE_SHARE, before)
-      );
+      return isSteady(before, seen?.value);
     });
 
   pair(
@@ -70,7 +63,7 @@ export function recognise(
     ({ externalId }) => externalId,
     (record, listing) => {
       if (isItemName(record.key)) return false;
-      const respelt = likeness(record.name, listing.name) >= RESPELLING;
+      const respelt = isRespelling(record.name, listing.name);
       const steady = priceHolds(record, listing) && !contradict(record, listing);
       if (renumbered ? respelt && steady : respelt || steady) return true;
       if (!renumbered) doubted.set(record, listing);

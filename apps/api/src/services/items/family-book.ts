@@ -29,13 +29,15 @@ export function openFamilyBook(gameId: string, stored: readonly FamilyRow[]) {
     return family;
   }
 
+  const heirOf = (number: number): FamilyRow => get(get(number).mergedInto ?? number);
+
   return {
     get,
+    /** The family, or the one that it was merged into. */
+    heirOf,
     /** The families that went by this name when the book was opened, under merged names too. */
     named: (key: string): FamilyRow[] =>
-      [...new Set(everNamed(key).map((family) => family.mergedInto ?? family.number))]
-        .map(get)
-        .filter(isShown),
+      [...new Set(everNamed(key).map(({ number }) => heirOf(number)))].filter(isShown),
     /** A category or rarity as the game already spells it, if the game uses it. */
     spelling: (trait: keyof Traits, word: string | null) =>
       word && words[trait].size > 0 ? words[trait].get(traitKey(word)) : undefined,

@@ -6,6 +6,7 @@ import { families, listings } from '../../db/schema/items';
 import { sources, type SourceRow } from '../../db/schema/sources';
 import { figures } from '../../db/schema/values';
 import { groupBy } from '../../lib/group';
+import { figuresOfListing } from '../items/store';
 import { latestOrSince, toRun } from './figure-store';
 import type { Run } from './runs';
 import type { ListUnit } from './units';
@@ -92,10 +93,7 @@ function loadRows(
     })
     .from(listings)
     .innerJoin(sources, eq(sources.key, listings.sourceKey))
-    .innerJoin(
-      figures,
-      and(eq(figures.sourceKey, listings.sourceKey), eq(figures.listingNumber, listings.number)),
-    )
+    .innerJoin(figures, figuresOfListing)
     .where(
       and(
         eq(sources.gameId, gameId),

@@ -1,0 +1,289 @@
+import { DAY, HOUR } from '@evenhand/contracts';
+import { describe, expect, test } from 'vitest';
+import { loadCatalogueWire } from '../../src/services/values/catalogue';
+import { numbered, START, useGame } from '../support/values';
+
+const game = useGame();
+const query = async (text) => (await game.service.ctx.pool.query(text, [game.id])).rows;
+const rowsIn = (table) =>
+  query(
+    `select t.* from ${table} t join sources on key = source_key where game_id = $1 order by 1, 2, 3, 4`,
+  );
+const consensus = async (name) => (await game.show(name)).consensus;
+
+describe('a bad reading changes nothing', () => {
+  test.each([
+    ['{}', /./],
+    ['name,value\nOwl,1\nCrow,lots', /Row 3/],
+    ['name,value,measured_at\nOwl,1,2027-01-03', /Row 2.*in the future/],
+  ])('%j', async (text, message) => {
+    await game.read('a', { Owl: 100 });
+    game.wait(HOUR);
+    await expect(game.sheet('a', text)).rejects.toThrow(message);
+    await expect(game.sheet('b', text)).rejects.toThrow(message);
+    expect(await game.show('owl')).toMatchObject({
+      consensus: 100,
+      measuredAt: '2027-01-02T16:00:00.000Z',
+    });
+    expect(await query('select id from sources where game_id = $1')).toEqual([{ id: 'a' }]);
+  });
+
+  test('nor does it, or a dry run, create a defined game', async () => {
+    game.id = 'adopt-me';
+    await expect(game.read('elvebredd', [])).rejects.toThrow('no rows');
+    await expect(game.read('elvebredd', { Owl: null })).rejects.toThrow('no prices');
+    await expect(game.read('elvebredd', { Owl: Infinity })).rejects.toThrow('not a price');
+    await expect(
+      game.sheet('a', 'name,value\nOwl,1', '--measured-at', '2028-01-01'),
+    ).rejects.toThrow('future');
+    expect(await game.sheet('a', 'name,value\nOwl,1', '--dry-run')).toMatchObject({
+      id: null,
+      newItems: 1,
+    });
+    expect(await query('select id from games where id = $1')).toEqual([]);
+  });
+});
+
+describe('holds', () => {
+  const crashed = numbered(20, (value) => value / 10);
+
+  test('a list that drops 90% at once waits, and is applied at its own date when accepted', async () => {
+    await game.read('a', numbered(20));
+    game.wait(HOUR);
+    const held = await game.read('a', crashed);
+    expect(held).toMatchObject({ status: 'held', holdReason: expect.stringContaining('90%') });
+    expect(await consensus('item 1')).toBe(10);
+    expect((await game.imports('show', held.id)).largestMoves[0]).toMatchObject({
+      name: 'Item 1',
+      from: 10,
+      to: 1,
+    });
+    game.wait(HOUR);
+    await game.imports('accept', held.id);
+    expect(await game.show('item 1')).toMatchObject({
+      consensus: 1,
+      measuredAt: '2027-01-02T17:00:00.000Z',
+    });
+    await expect(game.imports('accept', held.id)).rejects.toThrow('is accepted, not held');
+  });
+
+  test('only the newest held read of a list waits, and it can be rejected', async () => {
+    await game.read('a', numbered(20));
+    await game.read('a', crashed);
+    const { id } = await game.read('a', crashed);
+    expect(await game.curator('imports', 'list', '--held')).toMatchObject([{ id }]);
+    await game.imports('reject', id);
+    expect([await game.curator('imports', 'list', '--held'), await consensus('item 1')]).toEqual([
+      [],
+      10,
+    ]);
+  });
+
+  test('a list that loses most of its prices is held, and one of 19 items never is', async () => {
+    await game.read('a', numbered(20));
+    expect(
+      (
+        await game.read(
+          'a',
+          numbered(20, (value, at) => (at ? null : value)),
+        )
+      ).status,
+    ).toBe('held');
+    expect((await game.read('a', crashed.slice(1))).status).toBe('applied');
+  });
+
+  test('a short list is applied with a warning', async () => {
+    await game.read('a', numbered(40));
+    expect(await game.read('a', numbered(21))).toMatchObject({
+      status: 'applied',
+      warnings: [expect.stringContaining('21 of the 40')],
+    });
+  });
+});
+
+describe('a list in its own unit', () => {
+  const inHundreds = numbered(25, (value) => value / 100);
+  const ratio = async () => (await game.curator('reconcile'))[1].ratio;
+
+  async function addBoth() {
+    await game.read('a', numbered(25));
+    const held = await game.read('b', inHundreds);
+    expect(held.holdReason).toMatch(/another unit.*100 on a/);
+    await game.imports('accept', held.id, '--own-unit');
+  }
+
+  test('is converted, and shows both figures', async () => {
+    await addBoth();
+    await game.read('b', [...inHundreds, { name: 'Owl', value: 1.234567 }]);
+    expect((await game.show('owl')).sources).toMatchObject([
+      { value: 123.5, listedValue: 1.234567 },
+    ]);
+  });
+
+  test('keeps its ratio within 2%, and while the reference is away', async () => {
+    await addBoth();
+    await game.read(
+      'a',
+      numbered(25, (value) => value * 1.02),
+    );
+    expect(await ratio()).toBe(100);
+    game.wait(4 * DAY);
+    await game.read(
+      'b',
+      numbered(25, (value) => value / 80),
+    );
+    expect(await ratio()).toBe(100);
+  });
+
+  test('does not move when only its ratio does, and an undo restores the ratio', async () => {
+    await addBoth();
+    game.wait(DAY);
+    await game.read('b', [...inHundreds, { name: 'Owl', value: 2 }]);
+    game.wait(DAY);
+    const { id } = await game.read(
+      'a',
+      numbered(25, (value) => value * 1.2),
+    );
+    await game.read('b', [...inHundreds, { name: 'Owl', value: 2 }]);
+    expect(await game.show('owl')).toMatchObject({ consensus: 240, changeTodayAbs: 0 });
+    expect(await game.history('owl', 2)).toEqual([200, 240]);
+    await game.imports('undo', id);
+    expect(await game.history('owl', 2)).toEqual([200, 200]);
+  });
+
+  test('does not move when it rescales its figures', async () => {
+    await addBoth();
+    game.wait(DAY);
+    await game.imports(
+      'accept',
+      (
+        await game.read(
+          'b',
+          numbered(25, (value) => value / 10),
+        )
+      ).id,
+    );
+    expect(await game.show('item 5')).toMatchObject({ consensus: 50, changeTodayAbs: 0 });
+    expect(await game.history('item 5', 2)).toEqual([50, 50]);
+  });
+
+  test('waits while it has no ratio', async () => {
+    await game.read('b', { Owl: 1 });
+    await query('update sources set own_unit = true where game_id = $1');
+    expect((await game.read('b', inHundreds)).warnings).toEqual([
+      expect.stringContaining('wait for a ratio'),
+    ]);
+    expect((await game.show('owl')).status).toBe('unpriced');
+    await game.read('a', numbered(25));
+    expect(await consensus('owl')).toBe(100);
+  });
+
+  test('is not held again once accepted as it is', async () => {
+    await game.read('a', numbered(25));
+    await game.imports('accept', (await game.read('b', inHundreds)).id);
+    expect((await game.read('b', inHundreds)).status).toBe('applied');
+  });
+});
+
+test('a copy is flagged from 50 shared items, and once marked casts no vote', async () => {
+  await game.read('a', numbered(60));
+  expect((await game.read('b', numbered(49))).warnings).toEqual([]);
+  expect(
+    (
+      await game.read(
+        'b',
+        numbered(60, (value, at) => (at < 4 ? value + 1 : value)),
+      )
+    ).warnings,
+  ).toEqual([]);
+  const { warnings } = await game.read(
+    'b',
+    numbered(60, (value, at) => (at < 3 ? value + 1 : value)),
+  );
+  expect(warnings).toEqual([expect.stringContaining('b looks like a copy of a')]);
+  expect(await consensus('item 1')).toBe(10.5);
+  await query(`update sources set copy_of = 'a' where game_id = $1 and id = 'b'`);
+  expect(await game.show('item 1')).toMatchObject({
+    votes: 1,
+    sources: [{ copyOf: null }, { copyOf: 'a' }],
+  });
+  expect(await game.history('item 1', 1)).toEqual([10]);
+});
+
+test('a polled list freezes after 14 days without a change, and thaws with one', async () => {
+  for (let day = 0; day <= 17; day++) {
+    game.service.clock.now = START + day * DAY;
+    await game.read('a', { Owl: 100, Crow: 5 });
+  }
+  expect(await game.show('owl')).toMatchObject({
+    status: 'expired',
+    measuredAt: '2027-01-15T16:00:00.000Z',
+  });
+  await game.read('a', { Owl: 100, Crow: 6 });
+  expect(await game.history('owl', 5)).toEqual([100, null, null, null, 100]);
+});
+
+test('hourly reads add a row only for a day on which a figure changed, and the log stays short', async () => {
+  for (let hour = 0; hour < 110; hour++) {
+    game.wait(HOUR);
+    await game.read('a', { Owl: 100, Crow: hour });
+  }
+  expect(await game.history('owl', 6)).toEqual(Array(6).fill(100));
+  expect([(await rowsIn('figures')).length, (await rowsIn('imports')).length]).toEqual([
+    1 + 6,
+    100,
+  ]);
+});
+
+test('imports that run at once take turns', async () => {
+  await Promise.all(['a', 'b', 'c', 'a', 'b', 'c'].map((list) => game.read(list, numbered(30))));
+  expect([(await game.catalogue()).names.length, (await game.show('item 30')).votes]).toEqual([
+    30, 3,
+  ]);
+});
+
+describe('undo', () => {
+  const snapshot = async () => [
+    { ...(await loadCatalogueWire(game.service.ctx, game.id)), game: null },
+    await rowsIn('figures'),
+    await rowsIn('listings'),
+  ];
+
+  test('puts back figures, dates, names, forms and nicknames', async () => {
+    await game.sheet('a', 'id,name,value\n1,Owl,100\n2,Crow,50\n3,Fox,5');
+    const before = await snapshot();
+    game.wait(DAY);
+    const { id } = await game.sheet(
+      'a',
+      'id,name,form,value,aliases\n1,Barn Owl,,101,hoot\n1,Barn Owl,neon,9,\n3,Fox,,5,\n4,Junk,,1,',
+    );
+    await game.imports('undo', id);
+    expect(await snapshot()).toEqual(before);
+    await expect(game.imports('undo', id)).rejects.toThrow('is undone');
+  });
+
+  test('of an earlier import names the later ones, and takes them along only when asked', async () => {
+    await game.read('a', { Owl: 100 });
+    const before = await snapshot();
+    const bad = await game.read('a', { Owl: 1 });
+    game.wait(DAY);
+    const later = await game.read('a', { Owl: 2 });
+    await expect(game.imports('undo', bad.id)).rejects.toThrow(`${later.id}. Add --with-later`);
+    expect(await game.imports('undo', bad.id, '--with-later')).toEqual({
+      undone: [later.id, bad.id],
+    });
+    expect(await snapshot()).toEqual(before);
+  });
+
+  test("keeps what another list has priced since, and never gives an item's id to another", async () => {
+    const { id } = await game.read('a', { Owl: 100, Crow: 50 });
+    await game.read('b', { Owl: 104 });
+    await game.imports('undo', id);
+    expect([(await game.catalogue()).names, await consensus('owl')]).toEqual([['Owl'], 104]);
+    await game.read('a', { Fox: 1, Crow: 50 });
+    expect([(await game.show('crow')).itemId, (await game.show('fox')).itemId]).toEqual([
+      `${game.id}_2`,
+      `${game.id}_3`,
+    ]);
+  });
+});
