@@ -23,6 +23,7 @@ test("the local provider has Roblox's shape, and the app learns no secret", asyn
     clientId: LOGIN_CLIENT_ID,
     scopes: ['openid', 'profile'],
     redirectUris: [REDIRECT_URI],
+    platforms: ['ios', 'android', 'web'],
   });
 });
 

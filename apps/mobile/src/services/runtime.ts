@@ -27,7 +27,7 @@ export function createRuntime({ backend, device, alertChannel, adSlot }: Ports) 
   const store: UserStore = createUserStore(device, shelves.vacate);
   const clock = createClock(store);
   const outbox = createOutbox(store);
-  const account = createAccount(backend, store, device);
+  const account = createAccount({ backend, store, clock }, device);
   const queryClient = createQueryClient();
   const queries = createQueries(backend);
   const cache = createStoredCache(queryClient, shelves);

@@ -9,6 +9,8 @@ export const AuthConfig = z.object({
       clientId: z.string(),
       scopes: z.array(z.string()),
       redirectUris: z.array(z.string()),
+      /** Those of `ios`, `android` and `web` on which the app offers sign-in. */
+      platforms: z.array(z.string()),
     })
     .nullable(),
 });

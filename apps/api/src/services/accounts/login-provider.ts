@@ -40,6 +40,7 @@ export function createLoginProvider(ctx: Context) {
         clientId: LOGIN_CLIENT_ID,
         scopes: SCOPES,
         redirectUris: LOGIN_REDIRECT_URIS,
+        platforms: ctx.env.LOGIN_PLATFORMS,
       },
     };
   }

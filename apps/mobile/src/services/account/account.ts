@@ -1,20 +1,18 @@
 import { NO_SYNC_MARKS, SIGNED_OUT, type SessionRequest } from '@evenhand/contracts';
-import type { AccountBackend } from '@/ports/account-backend';
 import { isFinal } from '@/ports/backend';
 import type { Device } from '@/ports/device';
 import { enqueue } from '../outbox/entries';
 import type { UserData } from '../storage/schema';
-import type { UserStore } from '../storage/store';
 import { syncOnce } from '../sync/sync';
 import { startSyncTriggers } from '../sync/triggers';
-import { asSignedIn, signedIn } from './session';
+import { asSignedIn, signedIn, type AccountParts } from './session';
 import { createSignIn } from './sign-in';
 import { createVault } from './vault';
 
 /** The optional account. Nothing here ever removes the device's own items, bells or settings. */
-export function createAccount(backend: AccountBackend, store: UserStore, device: Device) {
+export function createAccount(parts: AccountParts, device: Device) {
   const vault = createVault(device);
-  const parts = { backend, store, vault };
+  const { backend, store } = parts;
   const isSignedIn = () => store.get().account.session !== null;
   const queueSync = (data: UserData) => ({
     outbox: enqueue(data.outbox, { kind: 'sync', id: device.newId() }),
@@ -58,7 +56,7 @@ export function createAccount(backend: AccountBackend, store: UserStore, device:
 
     /** Rejects, with the user still signed in, unless the server has deleted the account. */
     remove: (): Promise<void> =>
-      asSignedIn(parts, async ({ token }) => {
+      asSignedIn(parts, vault, async ({ token }) => {
         const { userId } = store.get().syncMarks;
         await backend.deleteAccount(token);
         await store.update(({ syncMarks }) =>
@@ -70,7 +68,7 @@ export function createAccount(backend: AccountBackend, store: UserStore, device:
     /** The outbox's handler for a sync. */
     async deliver(): Promise<void> {
       await revokeRetired();
-      if (isSignedIn()) await asSignedIn(parts, (link) => syncOnce(link, store.get()));
+      if (isSignedIn()) await asSignedIn(parts, vault, (link) => syncOnce(link, store.get()));
     },
 
     start(): () => void {

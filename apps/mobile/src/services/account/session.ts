@@ -1,16 +1,17 @@
 import { SIGNED_OUT, type SessionReply } from '@evenhand/contracts';
 import type { AccountBackend } from '@/ports/account-backend';
 import { BackendError } from '@/ports/backend';
+import type { Clock } from '../clock';
 import type { UserData } from '../storage/schema';
 import type { Recipe, UserStore } from '../storage/store';
 import type { SyncLink } from '../sync/link';
 import { linkToAccount } from '../sync/stored-replica';
 import type { Vault } from './vault';
 
-interface SessionParts {
+export interface AccountParts {
   backend: AccountBackend;
   store: UserStore;
-  vault: Vault;
+  clock: Clock;
 }
 
 const ended = () => new BackendError('unauthorized', 'You are signed out.');
@@ -32,7 +33,8 @@ export function signedIn(
  * arrives after it has ended, a 401 included, leaves the next one alone.
  */
 export async function asSignedIn(
-  { backend, store, vault }: SessionParts,
+  { backend, store, clock }: AccountParts,
+  vault: Vault,
   work: (link: SyncLink) => Promise<void>,
 ): Promise<void> {
   const sessionId = store.get().account.session?.id;
@@ -54,7 +56,7 @@ export async function asSignedIn(
   try {
     // A phone restored from a backup has the sign-in but not its token.
     if (!token) throw ended();
-    await work({ backend, token, update });
+    await work({ backend, token, clock, update });
   } catch (error) {
     if (isUnauthorized(error)) {
       const account = { session: null, endedByServer: true };

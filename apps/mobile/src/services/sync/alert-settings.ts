@@ -6,13 +6,14 @@ import {
   type AlertSettings,
 } from '@evenhand/contracts';
 import type { UserData } from '../storage/schema';
-import type { SyncLink } from './link';
+import { serverNow, type SyncLink } from './link';
 
-export async function syncAlertSettings({ backend, token, update }: SyncLink, now: number) {
+export async function syncAlertSettings(link: SyncLink, serverTime: string): Promise<void> {
+  const { backend, token, update } = link;
   const held = await backend.pullAlertSettings(token);
   const { alertSettings: offered } = await update((data) => {
     const combine = data.syncMarks.alertsStamp === null ? joinAlertSettings : mergeVersions;
-    return keep(data, combine(held, data.alertSettings, now), held);
+    return keep(data, combine(held, data.alertSettings, serverNow(link, serverTime)), held);
   });
   if (isSameVersion(offered, held)) return;
 

@@ -1,7 +1,7 @@
 import { SYNC_BATCH_SIZE, SYNCED_LISTS, type SyncedList } from '@evenhand/contracts';
 import { BackendError } from '@/ports/backend';
-import type { SyncLink } from './link';
-import { isAddition, readyToSend, unsentOf, withHeld, withPage } from './replica';
+import { serverNow, type SyncLink } from './link';
+import { isAddition, readyToSend, unsentOf, withHeld } from './replica';
 import { changeReplica, replicaOf, type ReplicaOf } from './stored-replica';
 
 async function save<L extends SyncedList>(
@@ -18,9 +18,12 @@ export async function pullList<L extends SyncedList>(link: SyncLink, list: L, si
   const heldKeys = new Set<string>();
   for (let cursor = since; ;) {
     const page = await link.backend.pullEntries(link.token, list, cursor);
-    const replica = await save(link, list, (before) => withPage(before, page));
+    const replica = await save(link, list, (before) => ({
+      ...withHeld(before, page.entries, serverNow(link, page.serverTime)),
+      cursor: page.cursor,
+    }));
     for (const entry of page.entries) heldKeys[entry.deleted ? 'delete' : 'add'](keyOf(entry));
-    if (!page.more) return { replica, heldKeys, serverTime: Date.parse(page.serverTime) };
+    if (!page.more) return { replica, heldKeys, serverTime: page.serverTime };
     cursor = page.cursor;
   }
 }
@@ -32,9 +35,10 @@ export async function pullList<L extends SyncedList>(link: SyncLink, list: L, si
 export async function pushList<L extends SyncedList>(
   link: SyncLink,
   list: L,
-  now: number,
+  serverTime: string,
 ): Promise<string | null> {
-  const replica = await save<L>(link, list, (before) => readyToSend(before, now));
+  const now = () => serverNow(link, serverTime);
+  const replica = await save<L>(link, list, (before) => readyToSend(before, now()));
   const waiting = unsentOf(replica);
   let refusal: string | null = null;
   let size = SYNC_BATCH_SIZE;
@@ -42,7 +46,7 @@ export async function pushList<L extends SyncedList>(
     const batch = waiting.splice(0, size);
     try {
       const held = await link.backend.pushEntries(link.token, list, batch);
-      await save(link, list, (before) => withHeld(before, held, now, batch));
+      await save(link, list, (before) => withHeld(before, held, now(), batch));
       size = Math.min(size * 2, SYNC_BATCH_SIZE);
     } catch (error) {
       if (!(error instanceof BackendError && error.kind === 'refused')) throw error;

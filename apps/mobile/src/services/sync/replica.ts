@@ -5,7 +5,6 @@ import {
   stampOf,
   type ListMarks,
   type SyncedEntry,
-  type SyncPage,
 } from '@evenhand/contracts';
 
 /** One list as this device holds it, with what it knows of the server's copy. */
@@ -64,13 +63,6 @@ export function readyToSend<T extends SyncedEntry>(replica: Replica<T>, now: num
     return { entry: clampStamp(entry, now, mark), mark };
   });
   return withOutcomes(replica, outcomes);
-}
-
-export function withPage<T extends SyncedEntry>(
-  replica: Replica<T>,
-  page: SyncPage<T>,
-): Replica<T> {
-  return { ...withHeld(replica, page.entries, Date.parse(page.serverTime)), cursor: page.cursor };
 }
 
 /** Takes in versions that the server holds. It has already ruled on those that were `sent`. */

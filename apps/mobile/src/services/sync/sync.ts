@@ -1,4 +1,4 @@
-import { toInstant, type DeviceSession, type SyncedEntry } from '@evenhand/contracts';
+import type { DeviceSession, SyncedEntry } from '@evenhand/contracts';
 import type { UserData } from '../storage/schema';
 import { syncAlertSettings } from './alert-settings';
 import type { SyncLink } from './link';
@@ -20,11 +20,11 @@ export async function syncOnce(link: SyncLink, { account, syncMarks }: UserData)
     await note({ summary: { serverHeld, phoneAdded } });
   }
 
-  const now = bells.serverTime;
-  const inventoryRefusal = await pushList(link, 'inventory', now);
-  const bellsRefusal = await pushList(link, 'bells', now);
-  await syncAlertSettings(link, now);
-  await note({ lastSyncAt: toInstant(now), refusal: inventoryRefusal ?? bellsRefusal });
+  const { serverTime } = bells;
+  const inventoryRefusal = await pushList(link, 'inventory', serverTime);
+  const bellsRefusal = await pushList(link, 'bells', serverTime);
+  await syncAlertSettings(link, serverTime);
+  await note({ lastSyncAt: serverTime, refusal: inventoryRefusal ?? bellsRefusal });
 }
 
 function countOnlyHere<T extends SyncedEntry>(pulled: {
