@@ -4,6 +4,7 @@ import { apiUrl } from '@/lib/api-url';
 import { createHttpBackend } from '@/services/backend/http-backend';
 import { createRuntime } from '@/services/runtime';
 import { device } from '@/services/storage/device';
+import { adPlaceholder } from './ad-placeholder';
 import { createAlertChannel } from './alerts/channel';
 
 /** The machine that served this bundle, which also runs the dev API. */
@@ -14,4 +15,5 @@ export const runtime = createRuntime({
   backend: createHttpBackend(apiUrl(devServerHost)),
   device,
   alertChannel: createAlertChannel(),
+  adSlot: adPlaceholder,
 });

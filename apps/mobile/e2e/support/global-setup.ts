@@ -37,6 +37,8 @@ export default async function startServers() {
     port: API_PORT,
     webOrigin: WEB_URL,
     samples: false,
+    // Every test's phone has the same address.
+    settings: { REPORTS_PER_MINUTE: '10000', ACCOUNT_REQUESTS_PER_MINUTE: '10000' },
   });
 
   return async () => {

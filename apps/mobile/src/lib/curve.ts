@@ -1,3 +1,4 @@
+import { DAY, utcDate } from '@evenhand/contracts';
 import type { Figure } from './format';
 
 /** All null: not measured. A null `value` with `low` and `high`: the lists did not agree. */
@@ -24,6 +25,16 @@ const BAND_REACH = 0.5;
 
 export const isMeasured = (point: CurvePoint): boolean =>
   point.value !== null || point.low !== null;
+
+/** As many days, ending today. The days since a saved curve was read are gaps like any other. */
+export function upToToday(points: readonly CurvePoint[], now: number): CurvePoint[] {
+  return points.map((_, day) => {
+    const date = utcDate(now - (points.length - 1 - day) * DAY);
+    return (
+      points.find((point) => point.date === date) ?? { date, value: null, low: null, high: null }
+    );
+  });
+}
 
 const numbers = (figures: (Figure | null)[]) =>
   figures.filter((figure) => figure !== null).map(Number);

@@ -14,4 +14,6 @@ export function BottomSheetModal({ ref, onDismiss, children }) {
   return presented && children;
 }
 
-export const useBottomSheetScrollableCreator = () => ScrollView;
+const Scrollable = (props) => <ScrollView {...props} />;
+
+export const useBottomSheetScrollableCreator = () => Scrollable;

@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { notifyManager } from '@tanstack/react-query';
 import { act, configure, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { Dimensions } from 'react-native';
@@ -20,6 +21,7 @@ const routes = Object.assign((file) => modules[file], { keys: () => Object.keys(
 
 const runtimes = [];
 
+notifyManager.setNotifyFunction(act);
 configure({ asyncUtilTimeout: 10_000 });
 beforeEach(() => Dimensions.set({ window: PHONE, screen: PHONE }));
 afterEach(() => runtimes.splice(0).forEach((runtime) => runtime.queryClient.cancelQueries()));

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
@@ -71,12 +71,13 @@ export function Curve({ points, label, height = 160 }: CurveProps) {
 }
 
 /** Stands where a curve would be. */
-export function CurveNotice({ text }: { text: string }) {
+export function CurveNotice({ text, children }: { text: string; children?: ReactNode }) {
   return (
-    <View className="min-h-24 justify-center rounded-control border border-dashed border-line p-4">
+    <View className="min-h-24 items-center justify-center gap-3 rounded-control border border-dashed border-line p-4">
       <Text variant="small" tone="muted" className="text-center">
         {text}
       </Text>
+      {children}
     </View>
   );
 }

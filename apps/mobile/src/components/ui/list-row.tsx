@@ -28,14 +28,14 @@ export function ListRow({
   ...props
 }: ListRowProps) {
   const frame = cn(
-    'min-h-14 flex-row items-center gap-3 border-b border-line/60 px-4 py-2.5',
+    'min-h-14 flex-row flex-wrap content-center items-center gap-x-3 gap-y-1 border-b border-line/60 px-4 py-2.5',
     selected && 'bg-raised',
     className,
   );
   const content = (
     <>
       {leading}
-      <View className="flex-1 gap-0.5">
+      <View className="min-w-[5.5rem] flex-1 gap-0.5">
         <Text bold>{title}</Text>
         {typeof detail === 'string' ? (
           <Text variant="small" tone="muted">

@@ -1,0 +1,32 @@
+import type { Catalogue, SourceValue } from '@evenhand/contracts';
+import { useEffect } from 'react';
+import { useCatalogue, useItemValues } from './use-game-data';
+
+const figures = (sources: readonly SourceValue[]) =>
+  sources
+    .map(({ sourceId, value }) => `${sourceId}=${value}`)
+    .sort()
+    .join();
+
+/**
+ * An item's price comes from the catalogue, as a trade's does, so the two never differ and it is
+ * there offline. The item's own reply adds detail for as long as it speaks of the same figures.
+ */
+export function useItemPrice(catalogue: Catalogue, itemId: string, now: number) {
+  const { refetch } = useCatalogue(catalogue.game.id);
+  const reply = useItemValues(itemId).data;
+  const value = catalogue.value(itemId, now);
+  const listed = catalogue.sources(itemId);
+  const outOfStep = reply !== undefined && figures(reply.sources) !== figures(listed);
+  const detail = outOfStep ? undefined : reply;
+
+  useEffect(() => {
+    if (outOfStep) void refetch();
+  }, [outOfStep, refetch]);
+
+  const sources = listed.map((source) => {
+    const more = detail?.sources.find(({ sourceId }) => sourceId === source.sourceId);
+    return more ? { ...source, listedValue: more.listedValue, changedAt: more.changedAt } : source;
+  });
+  return { value, sources, change30d: detail?.change30d ?? null };
+}
