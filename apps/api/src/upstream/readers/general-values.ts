@@ -1,4 +1,10 @@
-import { parsePrice, settleDecimalMark, TableError, type Table } from '@evenhand/contracts';
+import {
+  foldName,
+  parsePrice,
+  settleDecimalMark,
+  TableError,
+  type Table,
+} from '@evenhand/contracts';
 import { webAddress } from '../fields';
 import type { Reader, ReadOptions, ValueReading, ValueRow } from '../rows';
 import { dateReader } from '../sheets/dates';
@@ -23,7 +29,7 @@ export const generalValues = {
 
 function readValues(sheet: Table<Column>, { formAxes }: ReadOptions): ValueReading {
   const warnings: string[] = [];
-  const table = withoutTotal(sheet, warnings);
+  const table = itemsOnly(sheet, warnings);
   const forms = formReader(formAxes);
   const rows = readRows(table, forms.read);
 
@@ -36,11 +42,17 @@ function readValues(sheet: Table<Column>, { formAxes }: ReadOptions): ValueReadi
   return { rows, warnings, formAxes: forms.axes };
 }
 
-function withoutTotal(table: Table<Column>, warnings: string[]): Table<Column> {
-  const last = table.rows.at(-1);
-  if (!last || table.rows.length < 3 || !TOTAL.test(last.cells.name || last.cells.id)) return table;
-  warnings.push(`Left out row ${last.line}, which is a total.`);
-  return { ...table, rows: table.rows.slice(0, -1) };
+/** A closing total is no item, and nor is a row named only with a rule or emoji. */
+function itemsOnly(table: Table<Column>, warnings: string[]): Table<Column> {
+  const rows = table.rows.filter(({ line, cells: { id, name } }, at) => {
+    const isTotal = at > 1 && at === table.rows.length - 1 && TOTAL.test(name || id);
+    if (!isTotal && (!name || /[a-z]/i.test(name) || foldName(name))) return true;
+    warnings.push(
+      `Left out row ${line}, ${isTotal ? 'which is a total' : 'whose name has no letter or digit'}.`,
+    );
+    return false;
+  });
+  return { ...table, rows };
 }
 
 function readRows(table: Table<Column>, readForm: (text: string) => string): ValueRow[] {
