@@ -8,6 +8,7 @@ const WHAT = 'The request body';
 /** Reads every body as JSON within the size limit, which the Node adapter does not enforce. */
 export const jsonBodies = () =>
   new Elysia().onParse({ as: 'global' }, async ({ request, contentType }) => {
+    if (request.method === 'DELETE') return null;
     const stream = request.body;
     try {
       if (Number(request.headers.get('content-length')) > MAX_REQUEST_BYTES) {
