@@ -64,6 +64,7 @@ const THINGS = [
   { name: 'Dark', value: 1, forms: FRUIT },
   { name: 'Blade', value: 1, forms: FRUIT },
   { name: 'Dark Blade', value: 700 },
+  { name: 'Dog Blade', value: 70 },
   { name: '2x Money', value: 150, aliases: ['money'] },
   { name: '+1 Fruit Storage', value: 140 },
   { name: 'Rocket', value: 10, forms: FRUIT, unpriced: [''] },

@@ -7,7 +7,13 @@ const browse = (catalogue, order, category = null) =>
   browseFamilies(catalogue, { category, order }, NOW).map(({ name }) => name);
 
 test('browses by the reconciled price, with the unpriced last either way', () => {
-  const catalogue = catalogueOf({ Egg: null, Owl: [99_999, 100, 102], Crow: 300, Wolf: [120, 180], Mud: 0 });
+  const catalogue = catalogueOf({
+    Egg: null,
+    Owl: [99_999, 100, 102],
+    Crow: 300,
+    Wolf: [120, 180],
+    Mud: 0,
+  });
   expect(browse(catalogue, 'highest')).toEqual(['Crow', 'Wolf', 'Owl', 'Mud', 'Egg']);
   expect(browse(catalogue, 'lowest')).toEqual(['Mud', 'Owl', 'Wolf', 'Crow', 'Egg']);
 });

@@ -4,14 +4,13 @@ import { nearlyEquals, nearlyStarts, SHORTEST_TYPO } from './typos';
 /** How well a spelling fits what was typed, best first. */
 export const FIT = {
   exact: 0,
-  firstWords: 1,
-  start: 2,
-  wordStarts: 3,
-  initials: 4,
-  typo: 5,
-  inside: 6,
-  typoInPart: 7,
-  formAlone: 8,
+  startOrWholeWords: 1,
+  wordStarts: 2,
+  initials: 3,
+  typo: 4,
+  inside: 5,
+  typoInPart: 6,
+  formAlone: 7,
 } as const;
 
 type Found = (at: number, fit: number) => void;
@@ -24,16 +23,15 @@ const INITIALS = /^[a-z0-9]{2,6}$/;
 
 export function scanAsTyped({ keys, spaced }: Spellings, words: string[], found: Found): void {
   const typed = words.join('');
-  const firstWords = ` ${words.join(' ')} `;
+  const wholeWords = ` ${words.join(' ')} `;
   const parts = longestFirst(words);
   const probe = parts[0] ?? '';
   keys.forEach((key, at) => {
     if (!key.includes(probe)) return;
     const name = spaced[at] ?? '';
     if (key === typed) found(at, FIT.exact);
-    else if (key.startsWith(typed)) {
-      found(at, name.startsWith(firstWords) ? FIT.firstWords : FIT.start);
-    } else if (startsWords(parts, name, 0)) found(at, FIT.wordStarts);
+    else if (key.startsWith(typed) || name.includes(wholeWords)) found(at, FIT.startOrWholeWords);
+    else if (startsWords(parts, name, 0)) found(at, FIT.wordStarts);
     else if (typed.length >= SHORTEST_INSIDE && key.includes(typed)) found(at, FIT.inside);
   });
 }

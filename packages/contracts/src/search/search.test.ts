@@ -55,7 +55,10 @@ describe('search', () => {
   });
 
   test('puts a name that starts with a form word before that form of another', () => {
-    expect(search('golden dragon').map(({ family }) => family.name)).toEqual(['Golden Dragon', 'Dragon']);
+    expect(search('golden dragon').map(({ family }) => family.name)).toEqual([
+      'Golden Dragon',
+      'Dragon',
+    ]);
   });
 
   test('leaves out what does not come in the form asked for', () => {
@@ -63,7 +66,10 @@ describe('search', () => {
   });
 
   test('shows the most valuable in a form while only the form has been typed', () => {
-    expect(found('mfr ').slice(0, 2)).toEqual(['Mega Fly Ride Bat Dragon', 'Mega Fly Ride Frost Dragon']);
+    expect(found('mfr ').slice(0, 2)).toEqual([
+      'Mega Fly Ride Bat Dragon',
+      'Mega Fly Ride Frost Dragon',
+    ]);
   });
 
   test('keeps the most valuable when there are too many hits', () => {
@@ -74,10 +80,16 @@ describe('search', () => {
   });
 
   test('finds a name by itself, whatever characters the names beside it hold', () => {
-    const odd = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('', '\ud7ff', '!!', 'a\nb'));
+    const odd = fc.oneof(
+      fc.string({ unit: 'binary' }),
+      fc.constantFrom('', '\ud7ff', '!!', 'a\nb'),
+    );
     const property = fc.property(fc.array(odd), (names) => {
-      const catalogue = catalogueOf(Object.fromEntries([...names, 'Ледяной Owl'].map((name) => [name, 1])));
-      for (const name of names) expect(found(name, catalogue).length).toBeLessThanOrEqual(MAX_SEARCH_HITS);
+      const catalogue = catalogueOf(
+        Object.fromEntries([...names, 'Ледяной Owl'].map((name) => [name, 1])),
+      );
+      for (const name of names)
+        expect(found(name, catalogue).length).toBeLessThanOrEqual(MAX_SEARCH_HITS);
       expect(found('ледяной owl', catalogue)[0]).toBe('Ледяной Owl');
     });
     fc.assert(property, { seed: 1 });

@@ -61,7 +61,12 @@ function allInForm(catalogue: Catalogue, folded: string): Match[] {
   const optionIds = readOptions(catalogue.game.formAxes, folded.replaceAll(' ', ''));
   if (!optionIds) return [];
   const reading = { name: [], optionIds, formFollows: false };
-  return catalogue.names.map((_, position) => ({ position, alias: null, fit: FIT.formAlone, reading }));
+  return catalogue.names.map((_, position) => ({
+    position,
+    alias: null,
+    fit: FIT.formAlone,
+    reading,
+  }));
 }
 
 /** At an equal fit, words taken as a name beat words taken as a form, and a name a nickname. */

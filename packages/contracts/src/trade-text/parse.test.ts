@@ -11,7 +11,10 @@ const doubts = ({ parts }) => parts.filter(({ kind }) => kind !== 'item');
 const written = ({ lines }) =>
   TRADE_SIDES.map((side) =>
     linesOn(lines, side)
-      .map(({ itemId, quantity }) => qualifiedName(NAMED.item(itemId)) + (quantity > 1 ? ` *${quantity}` : ''))
+      .map(
+        ({ itemId, quantity }) =>
+          qualifiedName(NAMED.item(itemId)) + (quantity > 1 ? ` *${quantity}` : ''),
+      )
       .join('; '),
   ).join(' > ');
 
@@ -29,20 +32,30 @@ describe('fills in', () => {
     ['what do you offer for my owl', 'Owl > '],
     ['i give owl you give crow', 'Owl > Crow'],
     ['You get: crow\nYou give: owl', 'Owl > Crow'],
+    ['a dough for an owl', 'Dough > Owl'],
     ['owl->crow', 'Owl > Crow'],
     ['owl 4 crow', 'Owl > Crow'],
     ['owl + 4 crows for two puppies', 'Owl; Crow *4 > Puppy *2'],
-    ['owl x2, crow ×3, goat*4 for 2xdough, 3 x kit', 'Owl *2; Crow *3; Goat *4 > Dough *2; Kitsune *3'],
+    [
+      'owl x2, crow ×3, goat*4 for 2xdough, 3 x kit',
+      'Owl *2; Crow *3; Goat *4 > Dough *2; Kitsune *3',
+    ],
     ['owl 2x crow for owl x2 crow', 'Owl; Crow *2 > Owl *2; Crow'],
     ['owl + owl for crow (nfr) + goat f', 'Owl *2 > Neon Fly Ride Crow; Fly Goat'],
     ['fr owl fr crow for dark blade', 'Fly Ride Owl; Fly Ride Crow > Dark Blade'],
     ['dark + blade for dark and blade', 'Dark; Blade > Dark; Blade'],
     ['tea for two for horse and carriage and horse', 'Tea for Two > Horse and Carriage; Horse'],
     ['sun and moon earrings for horse & carriage', 'Sun & Moon Earrings > Horse and Carriage'],
-    ['well, actually walrus, 2021 butterfly for owl', 'Well, Actually Walrus; 2021 Butterfly > Owl'],
+    [
+      'well, actually walrus, 2021 butterfly for owl',
+      'Well, Actually Walrus; 2021 Butterfly > Owl',
+    ],
     ['2x money for 2x 2x money', '2x Money > 2x Money *2'],
     ['x2 money for 3 money', '2x Money > 2x Money *3'],
-    ['kit +1 fruit storage for 2x +1 Fruit Storage', 'Kitsune; +1 Fruit Storage > +1 Fruit Storage *2'],
+    [
+      'kit +1 fruit storage for 2x +1 Fruit Storage',
+      'Kitsune; +1 Fruit Storage > +1 Fruit Storage *2',
+    ],
     ['fly a pet potion for traveler’s gun', "Fly-A-Pet Potion > Traveler's Gun"],
     ['nfr forst dragon for dark blde', 'Neon Fly Ride Frost Dragon > Dark Blade'],
     ['candy (common gun) for rocket', 'Candy (Common gun) > Permanent Rocket'],
@@ -52,11 +65,16 @@ describe('fills in', () => {
   });
 
   test('says where it forgave a typo', () => {
-    expect(parse('kitsnue for owls').parts.map(({ corrected }) => corrected)).toEqual([true, false]);
+    expect(parse('kitsnue for owls').parts.map(({ corrected }) => corrected)).toEqual([
+      true,
+      false,
+    ]);
   });
 
   test('takes a word of small talk for an item where there is one of that name', () => {
-    expect(parseTradeText(catalogueOf({ Help: 1, Owl: 2 }), 'help for owl', NOW).lines).toHaveLength(2);
+    expect(
+      parseTradeText(catalogueOf({ Help: 1, Owl: 2 }), 'help for owl', NOW).lines,
+    ).toHaveLength(2);
   });
 });
 
@@ -65,6 +83,8 @@ describe('asks about', () => {
     ['a nickname of two items', 'nfr bird', ['Neon Fly Ride Owl', 'Neon Fly Ride Crow']],
     ['a shared name', 'candy', ['Candy (Godly knife)', 'Candy (Common gun)']],
     ['a typo of two names', 'coat', ['Goat', 'Boat']],
+    ['a form that could be a first letter', 'f rostclaw', ['Frostclaw', 'Fly Frostclaw']],
+    ['a typo that spells small talk', 'do blade', ['Blade', 'Dog Blade']],
     ['initials', 'ccbd', ['Chocolate Chip Bat Dragon']],
     ['part of a name that holds a whole one', 'choc bat dragon', ['Chocolate Chip Bat Dragon']],
     ['a form that does not exist', 'perm dark blade', ['Dark Blade']],
@@ -104,17 +124,31 @@ describe('shows as unread', () => {
     const names = NAMED_ITEMS.slice(0, 21).map(({ name }) => name);
     const read = parse(`${names.join(', ')} for owl`);
     expect(read.lines).toHaveLength(21);
-    expect(doubts(read)).toEqual([{ kind: 'unread', text: names[20], reason: 'A side holds at most 20 lines' }]);
+    expect(doubts(read)).toEqual([
+      { kind: 'unread', text: names[20], reason: 'A side holds at most 20 lines' },
+    ]);
   });
 
-  test.each(['owl '.repeat(1_000_000), 'a '.repeat(600)])('text too long to be a trade (%#)', (text) => {
-    expect(parse(text)).toMatchObject({ lines: [], parts: [{ reason: 'Too long to be a trade' }] });
-  });
+  test.each(['owl '.repeat(1_000_000), 'a '.repeat(600)])(
+    'text too long to be a trade (%#)',
+    (text) => {
+      expect(parse(text)).toMatchObject({
+        lines: [],
+        parts: [{ reason: 'Too long to be a trade' }],
+      });
+    },
+  );
 });
 
 test('any text gives a trade within the limits, and no strange word goes missing', () => {
-  const words = 'for and my their nfr perm x 2x x3 4 99 0 1e9 + , & ( → \n __proto__ /trade?n=1'.split(' ');
-  const piece = fc.oneof(fc.constantFrom(...words), fc.constantFrom(...NAMED.names), fc.string({ unit: 'binary' }), fc.string());
+  const words =
+    'for and my their nfr perm x 2x x3 4 99 0 1e9 + , & ( → \n __proto__ /trade?n=1'.split(' ');
+  const piece = fc.oneof(
+    fc.constantFrom(...words),
+    fc.constantFrom(...NAMED.names),
+    fc.string({ unit: 'binary' }),
+    fc.string(),
+  );
   const text = fc.array(piece, { maxLength: 25 }).map((pieces) => pieces.join(' '));
   const property = fc.property(text, text, (before, after) => {
     const { parts, lines } = parse(`${before} qzjxv ${after}`);

@@ -1,8 +1,9 @@
 import type { Item } from '../core';
 import {
-  
   MAX_TRADE_LINES,
-  MAX_TRADE_QUANTITY, quantityOf, withAdded,
+  MAX_TRADE_QUANTITY,
+  quantityOf,
+  withAdded,
   type TradeSide,
   type TradeLine,
 } from '../trade';

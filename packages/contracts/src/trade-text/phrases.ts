@@ -1,6 +1,8 @@
 import type { Catalogue } from '../catalogue';
+import { onceFor } from '../search/once-for';
+import { qualifiedName } from '../search/resolve';
 import { readMention, type Mention } from './mentions';
-import type { Role, Token } from './tokens';
+import { MARK, tokenize, type Role, type Token } from './tokens';
 
 /** A stretch of the text: an item, one word with a role, or words that were not understood. */
 export interface Phrase {
@@ -10,9 +12,18 @@ export interface Phrase {
 }
 
 /** Two exact items cost less than one with a typo, unless nothing stands between them. */
-const COST = { role: 1, unusual: 2, exact: 20, plural: 30, runOn: 20, noSuchForm: 45, typo: 50, unknown: 100 };
+const COST = {
+  role: 1,
+  unusual: 2,
+  exact: 20,
+  plural: 30,
+  runOn: 20,
+  noSuchForm: 45,
+  typo: 50,
+  unknown: 100,
+};
+const SIDE_ROLES: Role[] = ['divider', 'mine', 'theirs', 'me', 'them'];
 const MOST_NAME_TOKENS = 16;
-const MOST_MARKS_IN_NAME = 1;
 
 interface Path {
   cost: number;
@@ -46,26 +57,54 @@ function phrasesAt(catalogue: Catalogue, all: Token[], start: number, now: numbe
   const found = [{ phrase: alone, cost: role ? COST.role : COST.unknown }];
   const runOn = isPlain(start - 1);
 
-  for (const tokens of stretchesAt(all, start)) {
+  for (const tokens of stretchesAt(catalogue, all, start)) {
     // A typo is forgiven only in words that stand apart, or chat would turn into items.
     const apart = !runOn && !isPlain(start + tokens.length);
     const typos = apart && tokens.some((token) => token.role === null);
-    const mention = readMention(catalogue, tokens, { now, typos });
+    const read = (some: Token[]) => readMention(catalogue, some, { now, typos });
+    const mention = read(tokens);
     if (!mention) continue;
+    const rivals = mention.fit === 'typo' ? rivalsBesideChat(tokens, mention, read) : [];
+    const fit = rivals.length > 0 ? 'exact' : mention.fit;
     const extra = (runOn ? COST.runOn : 0) + (mention.unusual ? COST.unusual : 0);
-    found.push({ phrase: { tokens, role: null, mention }, cost: COST[mention.fit] + extra });
+    const items = [...rivals, ...mention.items];
+    found.push({
+      phrase: { tokens, role: null, mention: { ...mention, items } },
+      cost: COST[fit] + extra,
+    });
   }
   return found;
 }
 
+/** "do blade" is Blade after small talk, or a typo of Dog Blade. Neither may win unasked. */
+function rivalsBesideChat(
+  tokens: Token[],
+  { items }: Mention,
+  read: (tokens: Token[]) => Mention | undefined,
+) {
+  const rest = tokens.filter(({ role }) => role === null || SIDE_ROLES.includes(role));
+  const others = rest.length < tokens.length ? (read(rest)?.items ?? []) : [];
+  return others.filter(({ id }) => !items.some((item) => item.id === id));
+}
+
 /** The stretches from `start` that could be one item. None begins or ends with a mark. */
-function stretchesAt(all: Token[], start: number): Token[][] {
+function stretchesAt(catalogue: Catalogue, all: Token[], start: number): Token[][] {
   const ahead = all.slice(start, start + MOST_NAME_TOKENS);
   const stretches: Token[][] = [];
-  let marks = 0;
-  for (const [at, { role, word }] of ahead.entries()) {
+  for (const [at, { role, word, raw }] of ahead.entries()) {
     if (role === null || word !== '') stretches.push(ahead.slice(0, at + 1));
-    else if (at === 0 || role !== 'mark' || ++marks > MOST_MARKS_IN_NAME) break;
+    else if (at === 0 || !marksInNames(catalogue).has(raw + ahead[at + 1]?.word)) break;
   }
   return stretches;
 }
+
+/** Each mark that some name holds, with the word after it: "+1", ",actually". */
+const marksInNames = onceFor((catalogue: Catalogue) => {
+  const marked = catalogue.names
+    .map((_, at) => qualifiedName(catalogue.familyAt(at)))
+    .filter((name) => MARK.test(name))
+    .flatMap((name) => tokenize(name, () => false));
+  return new Set(
+    marked.flatMap(({ role, raw }, at) => (role === 'mark' ? raw + marked[at + 1]?.word : [])),
+  );
+});

@@ -43,7 +43,9 @@ describe('shared text', () => {
   });
 
   test('words every item so that it reads back', () => {
-    for (const line of NAMED_ITEMS.flatMap(({ id }) => [1, 2].map((quantity) => ({ side: 'get', itemId: id, quantity })))) {
+    for (const line of NAMED_ITEMS.flatMap(({ id }) =>
+      [1, 2].map((quantity) => ({ side: 'get', itemId: id, quantity })),
+    )) {
       expect(parse(tradeShareText(NAMED, [line], NOW, SUMMARY)).lines).toEqual([line]);
     }
   });
@@ -75,13 +77,22 @@ describe('a link', () => {
   });
 
   test('pasted as text, says when it is for another game or holds an unknown item', () => {
-    expect(parse('evenhand://trade?game=mm&give=1&n=1').parts).toMatchObject([{ reason: 'It is for another game' }]);
-    expect(parse('evenhand://trade?game=pets&give=999&n=1').parts).toMatchObject([{ kind: 'unread' }]);
+    expect(parse('evenhand://trade?game=mm&give=1&n=1').parts).toMatchObject([
+      { reason: 'It is for another game' },
+    ]);
+    expect(parse('evenhand://trade?game=pets&give=999&n=1').parts).toMatchObject([
+      { kind: 'unread' },
+    ]);
   });
 
   test('of any shape gives well-formed lines or a message', () => {
     const side = fc.oneof(fc.anything(), fc.string({ unit: fc.constantFrom(...'1129x.-n') }));
-    const params = fc.record({ game: fc.constant('pets'), give: side, get: side, n: fc.constantFrom('1', '2') });
+    const params = fc.record({
+      game: fc.constant('pets'),
+      give: side,
+      get: side,
+      n: fc.constantFrom('1', '2'),
+    });
     const property = fc.property(params, (given) => {
       const link = readTradeLink(given);
       if (!link.ok) expect(link.message).toMatch(/^This trade link/);

@@ -33,7 +33,7 @@ const ROLES = new Map(
 
 const QUESTION = /w(?:in)?(?:[ ,/]{1,3}(?:or )?(?:f(?:air)?|l(?:os[es])?)\b(?![-']))+/;
 const ARROW = /-{0,3}[>=|\u2192\u2194\u21c4\u21c6\u27a1]+/;
-const MARK = /[+,;/\n]/;
+export const MARK = /[+,;/\n]/;
 const WORD =
   /[&*\u00d7]|\d{1,9}x(?=[a-z]{3})|[^\s+,;/&*\u00d7()[\]:?!<>=|\u2192\u2194\u21c4\u21c6\u27a1]+/;
 const TOKEN = new RegExp(
