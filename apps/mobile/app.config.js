@@ -1,7 +1,3 @@
 const { sharedAppConfig } = require('./config/app');
 
-module.exports = ({ config }) => ({
-  ...config,
-  ...sharedAppConfig('./assets'),
-  experiments: { typedRoutes: true },
-});
+module.exports = { ...sharedAppConfig('./assets'), experiments: { typedRoutes: true } };

@@ -1,23 +1,50 @@
-const { expo } = require('../app.json');
+const { version } = require('../package.json');
 
+const APP_ID = 'app.evenhand';
+const BUILD = 1;
 const DARK = '#101010';
 const LIGHT = '#f6f5f4';
 
+const permissions = (...names) => names.map((name) => `android.permission.${name}`);
+
 /** What both entries' app configs share. `assets` is the path to that folder from the project. */
 exports.sharedAppConfig = (assets) => ({
-  ...expo,
-  icon: `${assets}/icon.png`,
+  name: 'Evenhand',
+  slug: 'evenhand',
+  description:
+    'Is that trade a win, fair or a loss? Dated prices, tested codes and a shop tracker.',
+  version,
+  scheme: 'evenhand',
+  platforms: ['ios', 'android', 'web'],
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD),
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
-    ...expo.android,
+    package: APP_ID,
+    versionCode: BUILD,
+    permissions: permissions('INTERNET', 'ACCESS_NETWORK_STATE', 'VIBRATE'),
+    blockedPermissions: permissions(
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+    ),
     adaptiveIcon: {
       foregroundImage: `${assets}/adaptive-icon.png`,
       monochromeImage: `${assets}/adaptive-icon.png`,
       backgroundColor: DARK,
     },
   },
-  web: { ...expo.web, favicon: `${assets}/favicon.png` },
+  web: { output: 'single', lang: 'en', favicon: `${assets}/favicon.png` },
   plugins: [
-    ...expo.plugins,
+    ['expo-router', { sitemap: false }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-localization',
+    'expo-web-browser',
+    '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',
       {
@@ -28,5 +55,6 @@ exports.sharedAppConfig = (assets) => ({
       },
     ],
   ],
+  icon: `${assets}/icon.png`,
   extra: { apiUrl: process.env.EVENHAND_API_URL || undefined },
 });

@@ -20,6 +20,13 @@
   --font-mono-strong: 'GeistMono_600SemiBold';
 }
 
+@layer base {
+  html {
+    background-color: var(--color-page);
+    scrollbar-color: var(--color-line) transparent;
+  }
+}
+
 @layer theme {
   :root {
     @variant web {

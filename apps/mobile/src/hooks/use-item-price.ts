@@ -14,15 +14,17 @@ const figures = (sources: readonly SourceValue[]) =>
  */
 export function useItemPrice(catalogue: Catalogue, itemId: string, now: number) {
   const { refetch } = useCatalogue(catalogue.game.id);
-  const reply = useItemValues(itemId).data;
+  const { data: reply, status, offlineSince } = useItemValues(itemId);
   const value = catalogue.value(itemId, now);
   const listed = catalogue.sources(itemId);
   const outOfStep = reply !== undefined && figures(reply.sources) !== figures(listed);
   const detail = outOfStep ? undefined : reply;
 
+  // Reading the catalogue again either brings it up to date or puts up the offline note.
+  const suspect = outOfStep || status === 'failed' || offlineSince !== null;
   useEffect(() => {
-    if (outOfStep) void refetch();
-  }, [outOfStep, refetch]);
+    if (suspect) void refetch();
+  }, [suspect, refetch]);
 
   const sources = listed.map((source) => {
     const more = detail?.sources.find(({ sourceId }) => sourceId === source.sourceId);

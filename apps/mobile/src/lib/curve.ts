@@ -9,17 +9,23 @@ export interface CurvePoint {
   high: Figure | null;
 }
 
+interface Spread {
+  top: number;
+  bottom: number;
+}
+
 /** A day's place in the plot, in pixels from its top left. */
 export interface Mark {
   day: number;
   x: number;
   y: number | null;
-  spread: { top: number; bottom: number } | null;
+  spread: Spread | null;
 }
 
 export type CurveLayout = NonNullable<ReturnType<typeof layOutCurve>>;
 
 const INSET = 10;
+const SHORTEST_BAR = 4;
 /** How far past the line the scale stretches for the lists' range, so one wild list can't flatten it. */
 const BAND_REACH = 0.5;
 
@@ -61,6 +67,12 @@ function runsOf(marks: readonly Mark[]): Mark[][] {
   return runs.filter((run) => run.length > 0);
 }
 
+/** A range far narrower than the scale still shows. */
+function visible({ top, bottom }: Spread): Spread {
+  const extra = Math.max(0, SHORTEST_BAR - (bottom - top)) / 2;
+  return { top: top - extra, bottom: bottom + extra };
+}
+
 /** Gives each day an equal column. Null when no day was measured. */
 export function layOutCurve(points: readonly CurvePoint[], width: number, height: number) {
   if (!points.some(isMeasured)) return null;
@@ -88,7 +100,9 @@ export function layOutCurve(points: readonly CurvePoint[], width: number, height
     marks,
     lines: runs.filter((run) => run.length > 1),
     dots: runs.filter((run) => run.length === 1).flat(),
-    bars: marks.filter((mark) => mark.y === null && mark.spread),
+    bars: marks.flatMap(({ spread, ...mark }) =>
+      mark.y === null && spread ? { ...mark, spread: visible(spread) } : [],
+    ),
     gaps: marks.filter((mark) => mark.y === null && !mark.spread),
     levels: [...new Set([max, min])].map((value) => ({ value, y: yOf(value) })),
   };

@@ -17,6 +17,12 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('./bottom-sheet'),
 }));
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: require('react-native').View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
   addNetworkStateListener: jest.fn(() => ({ remove() {} })),

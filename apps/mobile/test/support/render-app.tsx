@@ -1,7 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure, render } from '@testing-library/react-native';
+import { act, cleanup, configure, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { Dimensions } from 'react-native';
 import { Providers } from '@/components/shell/providers';
@@ -21,10 +20,12 @@ const routes = Object.assign((file) => modules[file], { keys: () => Object.keys(
 
 const runtimes = [];
 
-notifyManager.setNotifyFunction(act);
 configure({ asyncUtilTimeout: 10_000 });
 beforeEach(() => Dimensions.set({ window: PHONE, screen: PHONE }));
-afterEach(() => runtimes.splice(0).forEach((runtime) => runtime.queryClient.cancelQueries()));
+afterEach(() => {
+  cleanup();
+  runtimes.splice(0).forEach((runtime) => runtime.queryClient.cancelQueries());
+});
 
 /**
  * Starts the whole app at `path` against the stand-in backend. `saved` is written to the user's

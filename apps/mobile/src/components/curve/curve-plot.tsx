@@ -32,7 +32,7 @@ interface CurvePlotProps {
 export function CurvePlot({ layout, day, scrubbing }: CurvePlotProps) {
   const { ink, muted, faded, line, loss, page } = usePalette();
   const { width, height, column, levels, lines, dots, bars, gaps, marks } = layout;
-  const barWidth = Math.min(column / 2, 5);
+  const barWidth = Math.min(column / 2, 4);
   const read = marks[day];
   return (
     <Svg width={width} height={height + RULER}>

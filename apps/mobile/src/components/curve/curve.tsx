@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { useScrub } from '@/hooks/use-scrub';
@@ -8,6 +8,9 @@ import { describeCurve, describeDay } from '@/lib/curve-words';
 import { CurveLegend } from './curve-legend';
 import { CurvePlot } from './curve-plot';
 import { DayAxis, ValueAxis } from './curve-axes';
+
+// Touches are measured from the view that they land on, so none may land on a mark.
+const styles = StyleSheet.create({ surface: { pointerEvents: 'box-only' } });
 
 interface CurveProps {
   /** One for each day, oldest first. */
@@ -34,7 +37,7 @@ export function Curve({ points, label, height = 160 }: CurveProps) {
         <Text variant="label" tone="muted">
           {date}
         </Text>
-        <Text mono bold className="shrink grow">
+        <Text mono bold className="max-w-full grow">
           {figure}
         </Text>
         {note && (
@@ -55,7 +58,7 @@ export function Curve({ points, label, height = 160 }: CurveProps) {
             aria-valuenow={day + 1}
             aria-valuetext={`${date}: ${figure}${note ? `, ${note}` : ''}`}
             onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-            pointerEvents="box-only"
+            style={styles.surface}
             className="web:cursor-crosshair web:touch-pan-y web:outline-offset-2 web:outline-ink web:select-none web:focus-visible:outline-2"
             {...handlers}
           >

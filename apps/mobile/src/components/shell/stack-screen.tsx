@@ -27,7 +27,7 @@ export function StackScreen({ title, scroll = true, header = true, children }: S
       {header && (
         <View className="min-h-14 flex-row items-center gap-1 pr-4 pl-1 lg:min-h-20">
           <IconButton icon={ArrowLeftIcon} label="Back" onPress={goBack} />
-          <Heading level={1} numberOfLines={1} className="flex-1">
+          <Heading level={1} className="flex-1">
             {title}
           </Heading>
         </View>

@@ -11,7 +11,6 @@ export function TabBar(props: BottomTabBarProps) {
     <View
       role="navigation"
       className="absolute inset-x-0 items-center px-2"
-      pointerEvents="box-none"
       style={{ bottom: useTabBarLift() }}
     >
       <View

@@ -13,7 +13,7 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
 
 /** Drawn 36 px tall inside a 44 px target, so wrapped rows of chips need no gap between them. */
 export function Chip({ label, icon, selected, className, ...props }: ChipProps) {
-  const tone = selected ? 'on-action' : 'ink';
+  const tone = selected === false ? 'muted' : 'ink';
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'radio'}
@@ -25,7 +25,7 @@ export function Chip({ label, icon, selected, className, ...props }: ChipProps) 
       <View
         className={cn(
           'min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-control border px-3',
-          selected ? 'border-action bg-action' : 'border-line',
+          selected ? 'border-ink bg-raised' : 'border-line',
         )}
       >
         {icon && <Icon icon={icon} size={14} tone={tone} weight="bold" />}

@@ -18,37 +18,49 @@ import type { SheetProps } from './sheet.types';
 
 const MOTION = { duration: 200 };
 const TOP_GAP = 16;
+const FULL_HEIGHT = ['100%'];
 const SHEET_INPUT = { Field: withUniwind(BottomSheetTextInput) as ComponentType<InputProps> };
 
+/**
+ * While it slides away a sheet keeps what it last held. Each opening gets a modal of its own,
+ * because one that is closing cannot be called back.
+ */
 export function Sheet(props: SheetProps) {
-  // While it slides away, a sheet keeps showing what it last held.
-  const [shown, setShown] = useState<SheetProps | null>(null);
-  if (props.open && shown !== props) setShown(props);
-  if (!shown) return null;
-  return <PresentedSheet {...shown} open={props.open} onGone={() => setShown(null)} />;
+  const [last, setLast] = useState({ held: props, open: false, openings: 0 });
+  if (props.open && !(last.open && last.held === props)) {
+    setLast({ held: props, open: true, openings: last.openings + (last.open ? 0 : 1) });
+  }
+  if (!props.open && last.open) setLast({ ...last, open: false });
+  if (last.openings === 0) return null;
+  return <Opening key={last.openings} {...last.held} open={props.open} />;
 }
 
-function PresentedSheet({ onGone, ...props }: SheetProps & { onGone: () => void }) {
+function Opening(props: SheetProps) {
   const { open, onClose, mode = 'fit' } = props;
   const modal = useRef<BottomSheetModal>(null);
+  const tellOwner = useRef<(() => void) | null>(null);
   const insets = useSafeAreaInsets();
   const ground = useResolveClassNames('rounded-t-sheet rounded-b-none bg-raised');
   const handle = useResolveClassNames('w-9 bg-line');
 
   useEffect(() => {
-    if (open) return modal.current?.present();
     Keyboard.dismiss();
-    modal.current?.dismiss();
+    if (open) modal.current?.present();
+    else modal.current?.dismiss();
   }, [open]);
 
   useEffect(() => {
     if (!open) return;
+    tellOwner.current = onClose;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      modal.current?.dismiss();
+      onClose();
       return true;
     });
-    return () => back.remove();
-  }, [open]);
+    return () => {
+      tellOwner.current = null;
+      back.remove();
+    };
+  }, [open, onClose]);
 
   return (
     <BottomSheetModal
@@ -57,7 +69,7 @@ function PresentedSheet({ onGone, ...props }: SheetProps & { onGone: () => void 
       accessible={false}
       stackBehavior="push"
       enableDynamicSizing={mode === 'fit'}
-      snapPoints={mode === 'tall' ? ['100%'] : undefined}
+      snapPoints={mode === 'tall' ? FULL_HEIGHT : undefined}
       topInset={insets.top + TOP_GAP}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
@@ -65,10 +77,7 @@ function PresentedSheet({ onGone, ...props }: SheetProps & { onGone: () => void 
       backdropComponent={Backdrop}
       backgroundStyle={ground}
       handleIndicatorStyle={handle}
-      onDismiss={() => {
-        if (open) onClose();
-        onGone();
-      }}
+      onDismiss={() => tellOwner.current?.()}
     >
       {mode === 'fit' ? <FitContent {...props} /> : <TallContent {...props} />}
     </BottomSheetModal>
