@@ -16,11 +16,15 @@ const MAX_ADDRESS_LENGTH = 2000;
 
 /** A full http or https address without a password, or undefined for anything else. */
 export function webAddress(text: unknown, base?: string): string | undefined {
-  if (!text || typeof text !== 'string' || !URL.canParse(text, base)) return undefined;
-  const { protocol, username, password, href } = new URL(text, base);
+  const url = typeof text === 'string' && text ? URL.parse(text, base) : null;
+  if (!url) return undefined;
+  const { protocol, username, password, href } = url;
   const usable = /^https?:$/.test(protocol) && !username && !password;
   return usable && href.length <= MAX_ADDRESS_LENGTH ? href : undefined;
 }
 
 export const capitalise = (text: string): string =>
-  text.replace(/(^| )\p{Ll}/gu, (start) => start.toUpperCase());
+  text
+    .split(' ')
+    .map((word) => word.charAt(0).toUpperCase() + word.slice(1))
+    .join(' ');

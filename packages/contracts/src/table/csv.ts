@@ -10,6 +10,7 @@ import {
 } from './table';
 
 const MAX_LINE_LENGTH = 50_000;
+const MAX_COLUMNS = 256;
 
 interface CsvRecord {
   line: number;
@@ -50,20 +51,26 @@ function checkSize(text: string): void {
 
 const hasText = (field: string): boolean => field.trim() !== '';
 
-function parseRecords(body: string, { line, separator }: CsvHeader<string>): CsvRecord[] {
+function parseRecords(body: string, header: CsvHeader<string>): CsvRecord[] {
+  const { separator } = header;
   // People type a space after the separator, and CSV only opens a quote straight after it.
-  const spacedQuote = new RegExp(`(^|[${separator}]) *("[^"]*(?:""[^"]*)*")`, 'gm');
+  const spacedQuote = new RegExp(`(^|[${separator}]) *("[^"]*(?:""[^"]*){0,1000}")`, 'gm');
   const csv = body.includes(' "') ? body.replace(spacedQuote, '$1$2') : body;
-  const { data, errors } = Papa.parse<string[]>(csv, { delimiter: separator, newline: '\n' });
-  if (errors[0]) {
-    throw new TableError(
-      `Row ${line + 1 + (errors[0].row ?? 0)}: a quotation mark is misplaced or never closed. ` +
-        'The file may be cut off.',
-    );
+  const records: CsvRecord[] = [];
+  let line = header.line;
+  function step({ data: fields, errors }: Papa.ParseStepResult<string[]>): void {
+    line += 1;
+    if (errors.length > 0) {
+      throw new TableError(
+        `Row ${line}: a quotation mark is misplaced or never closed. The file may be cut off.`,
+      );
+    }
+    if (fields.length > MAX_COLUMNS)
+      throw new TableError(`Row ${line} has over ${MAX_COLUMNS} cells.`);
+    if (fields.some(hasText)) records.push({ line, fields });
   }
-  return data
-    .map((fields, at) => ({ line: line + 1 + at, fields }))
-    .filter(({ fields }) => fields.some(hasText));
+  Papa.parse<string[]>(csv, { delimiter: separator, newline: '\n', step });
+  return records;
 }
 
 /** Typed rows may leave out their last cells. When only the final one does, the rest was lost. */

@@ -47,7 +47,8 @@ function parseArray(text: string): unknown[] {
   try {
     parsed = JSON.parse(text.trim());
   } catch (cause) {
-    throw new TableError('The JSON is cut off or malformed.', { cause });
+    const detail = cause instanceof Error ? cause.message : cause;
+    throw new TableError(`The JSON is cut off or malformed: ${detail}`);
   }
   if (!Array.isArray(parsed)) throw new TableError('The JSON must be an array of rows.');
   if (parsed.length > MAX_TABLE_ROWS) throw tooManyRows(MAX_TABLE_ROWS);

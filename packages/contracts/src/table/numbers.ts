@@ -48,12 +48,16 @@ export function settleDecimalMark<Column extends string>(
         `comma (${show(comma)}). Use one of them throughout.`,
     );
   }
-  if (!unclear) return comma ? ',' : '.';
-  if (commas.length > 0 && points.length === 0) return ',';
-  const usesPoint = points.length > 0 || separator === null || separator === ',';
-  if (usesPoint && commas.length === 0) return '.';
+  const [doubt] = unclear;
+  if (!doubt) return comma ? ',' : '.';
+  if (commas.length === 0 && (points.length > 0 || (separator ?? ',') === ',')) return '.';
+  // One slip such as 1,23 must not turn a sheet's thousands into fractions, nor JSON's own
+  // numbers into thousands.
+  const outweighed = separator === null || (separator === ',' && unclear.length > commas.length);
+  if (commas.length > 0 && points.length === 0 && !outweighed) return ',';
+  const beside = commas[0] ? `, given ${show(commas[0])} in row ${commas[0].line}` : '';
   throw new TableError(
-    `Row ${unclear.line}: the mark in ${show(unclear)} could separate thousands or decimals. ` +
+    `Row ${doubt.line}: the mark in ${show(doubt)} could separate thousands or decimals${beside}. ` +
       'Leave it out for thousands, or add a 0 after the decimals.',
   );
 }
@@ -61,13 +65,13 @@ export function settleDecimalMark<Column extends string>(
 function sortByMark<Column extends string>(rows: TableRow<Column>[], column: Column) {
   const points: TableRow<Column>[] = [];
   const commas: TableRow<Column>[] = [];
-  let unclear: TableRow<Column> | undefined;
+  const unclear: TableRow<Column>[] = [];
   for (const row of rows) {
     if (!HAS_MARK.test(row.cells[column])) continue;
     const bare = row.cells[column].replace(/[kmbt]$/i, '');
     const byPoint = parseNumber(bare, '.') !== undefined;
     const byComma = parseNumber(bare, ',') !== undefined;
-    if (byPoint && byComma) unclear ??= row;
+    if (byPoint && byComma) unclear.push(row);
     else if (byPoint) points.push(row);
     else if (byComma) commas.push(row);
   }

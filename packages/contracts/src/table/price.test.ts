@@ -81,6 +81,8 @@ describe('the decimal mark', () => {
   });
 
   test('is never guessed', () => {
+    expect(() => read(',', '2,175', '3,400', '1,23')).toThrow('given "1,23" in row 4');
+    expect(() => read(null, '1.234', '12,5')).toThrow('Row 2: the mark');
     expect(() => read(';', '40', '2,175')).toThrow('Row 3: the mark in "2,175" could');
     expect(() => read(';', '1.5k', '12,5', '2,175')).toThrow('Row 4: the mark');
     expect(() => read(',', '1.5', '2,5')).toThrow(/Row 2 has a decimal point.*row 3/);

@@ -17,6 +17,7 @@ describe('files as people save them', () => {
       'no final line end': CLEAN.trimEnd(),
       'separate accents': CLEAN.normalize('NFD'),
       'no-break space and NUL': CLEAN.replace(' Owl', '\u00a0Owl\0'),
+      'terminal colours': CLEAN.replace('Fox', '\x1b[32mFox\x1b[0m'),
       'titles above': `[Updated] "Pet" values, by name\n\n,,\n${CLEAN}`,
       'empty rows': `${CLEAN.replace('\nFox', '\n\n  \n,,\nFox')},,\n\n`,
       'sep line': 'sep=;\nname;value;image_url\nCafé Owl;2,175;a\nFox;3;\n',
@@ -80,12 +81,15 @@ test.each([
   ['Row 3: a quotation mark', 'name,value\nFox,3\nOwl,"2,1'],
   ['Row 3 stops after 2 of 3 cells', 'name,value,image_url\nFox,3,a\nOwl,21'],
   ['cut off or malformed', '[{"name":"Fox","val'],
+  ['code fence', '```csv\nname,value\nFox,3\n```'],
   ['must be an array', '{}'],
   ['Row 1 is not an object', '[null]'],
   ['Row 1: the value must be text or a number', '[{"name":"Fox","value":[1,200]}]'],
   ['a web page', '<!DOCTYPE html><p>name,value</p>'],
   ['Row 2: the name is over 2000', `name,value\n${'x'.repeat(2001)},1`],
   ['Row 2 is over 50000', `name,value\n${','.repeat(60_000)}`],
+  ['Row 2 has over 256 cells', `name,value\n${','.repeat(300)}`],
+  ['Row 2: a quotation mark', `name,value\na," ""${`${'""'.repeat(20_000)}\n`.repeat(400)}`],
   ['over the limit of 500000 rows', `name,value\n${'a,1\n'.repeat(500_001)}`],
 ])('refuses with "%s"', (message, text) => {
   expect(() => readTable(text, SHAPE)).toThrow(TableError);

@@ -13,6 +13,7 @@ import {
 const MAX_CELL_LENGTH = 2000;
 // A title such as "[Updated] Pet values" also starts with a bracket.
 const JSON_START = /^\s*(\{\s*["}]|\[\s*([[{"\]]|null|$))/;
+const CODE_START = /^\s*(```|\/\/.*[\r\n]+\[)/;
 const WEB_PAGE_START = /^\s*<(!doctype|html|head|body|\?xml)/i;
 
 /** Reads CSV as people save it, or a JSON array of objects. Throws a `TableError`. */
@@ -23,6 +24,9 @@ export function readTable<const Column extends string>(
   if (!text.trim()) throw new TableError('The file is empty.');
   if (WEB_PAGE_START.test(text)) {
     throw new TableError('This is a web page, not a table. Export or publish the sheet as CSV.');
+  }
+  if (CODE_START.test(text)) {
+    throw new TableError('The file starts with a code fence or a comment. Remove it.');
   }
   const table = JSON_START.test(text) ? readJsonArray(text, shape) : readCsv(text, shape);
   const { maxRows = MAX_TABLE_ROWS, lists = [] } = shape;

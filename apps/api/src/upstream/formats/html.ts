@@ -2,7 +2,7 @@ import { load, type CheerioAPI } from 'cheerio/slim';
 import { unreadable } from './records';
 
 /** Far more than any list's page has. Parsing time grows with the square of the nesting. */
-const MAX_TAGS = 100_000;
+const MAX_TAGS = 30_000;
 
 /** Parses a page for `read`, with line breaks as text and without scripts or footnote marks. */
 export function readHtml<Result>(html: string, read: ($: CheerioAPI) => Result): Result {
