@@ -1,9 +1,4 @@
-import {
-  type EntryKind,
-  MAX_ENTRY_QUANTITY,
-  type PricedHolding,
-  worthOf,
-} from '@evenhand/contracts';
+import { type EntryKind, type PricedHolding, worthOf } from '@evenhand/contracts';
 import { router } from 'expo-router';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
@@ -12,10 +7,10 @@ import { Price } from '@/components/price/price';
 import { Button } from '@/components/ui/button';
 import { Note } from '@/components/ui/note';
 import { Sheet } from '@/components/ui/sheet';
-import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { holdingName } from '@/lib/holding-order';
+import { QuantityStepper } from './quantity-stepper';
 import type { StuffEdits } from './use-stuff-edits';
 
 interface EditSheetProps<H = PricedHolding> {
@@ -60,13 +55,7 @@ function EditForm({ holding, kind, now, edits, onClose }: EditSheetProps) {
           Quantity
         </Text>
         <View className="flex-row flex-wrap items-center justify-between gap-3">
-          <Stepper
-            label="Quantity"
-            value={holding.quantity}
-            min={1}
-            max={MAX_ENTRY_QUANTITY}
-            onChange={(quantity) => edits.setQuantity(holding.itemId, quantity)}
-          />
+          <QuantityStepper label="Quantity" holding={holding} save={edits.setQuantity} />
           <Price
             value={holding.value}
             now={now}

@@ -43,7 +43,7 @@ export const HoldingRow = memo(function HoldingRow({
         detail={
           <View className="flex-row flex-wrap items-center gap-x-2.5">
             <Text variant="caption" mono tone="muted" className="max-w-full">
-              {worth ? `${priceText(value, format)} ` : ''}×{format.full(quantity)}
+              {worth && quantity > 1 ? `${priceText(value, format)} ` : ''}×{format.full(quantity)}
             </Text>
             {worth && <ChangeText variant="caption" pct={value.changeTodayPct} />}
             {value.disputed && (
@@ -58,7 +58,7 @@ export const HoldingRow = memo(function HoldingRow({
             value={value}
             now={now}
             figure={worth ? format.range(worth.low, worth.high) : undefined}
-            className="max-w-[45%]"
+            className="ml-auto"
           />
         }
       />

@@ -30,7 +30,7 @@ export function MyStuff({ catalogue }: { catalogue: Catalogue }) {
 
   return (
     <>
-      <View className="flex-row items-center gap-2 px-4 pb-2">
+      <View className="flex-row flex-wrap items-center justify-end gap-2 px-4 pb-2">
         <Segmented
           label="List"
           options={EntryKind.options.map((value) => ({
@@ -40,7 +40,7 @@ export function MyStuff({ catalogue }: { catalogue: Catalogue }) {
           }))}
           value={kind}
           onChange={setKind}
-          className="flex-1 lg:mr-auto lg:max-w-96"
+          className="min-w-[9rem] flex-1 lg:mr-auto lg:max-w-96"
         />
         <IconButton
           icon={PlusIcon}

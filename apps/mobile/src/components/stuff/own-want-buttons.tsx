@@ -1,12 +1,12 @@
-import { type Catalogue, EntryKind, type Item, MAX_ENTRY_QUANTITY } from '@evenhand/contracts';
+import { type Catalogue, EntryKind, type Item } from '@evenhand/contracts';
 import { BackpackIcon } from 'phosphor-react-native/src/icons/Backpack';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
-import { Stepper } from '@/components/ui/stepper';
 import { useCatalogue } from '@/hooks/use-game-data';
 import { useHoldings } from '@/hooks/use-holdings';
+import { QuantityStepper } from './quantity-stepper';
 import { useStuffEdits } from './use-stuff-edits';
 
 const TOGGLES = {
@@ -51,12 +51,10 @@ function ListToggle({
         onPress={() => (holding ? remove(holding) : setQuantity(item.id, 1))}
       />
       {holding && (
-        <Stepper
+        <QuantityStepper
           label={`Quantity ${kind}`}
-          value={holding.quantity}
-          min={1}
-          max={MAX_ENTRY_QUANTITY}
-          onChange={(quantity) => setQuantity(item.id, quantity)}
+          holding={holding}
+          save={setQuantity}
           className="self-stretch"
         />
       )}

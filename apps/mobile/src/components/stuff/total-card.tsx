@@ -59,10 +59,11 @@ export function TotalCard({ kind, holdings, unit, now, children }: TotalCardProp
   );
 }
 
-/** Every digit is shown, so a long total takes smaller type. */
+/** Every digit is shown, so a long total takes smaller type. A range may take two lines. */
 function sizeFor(figure: string): string {
   if (figure.length <= 11) return 'text-[36px] leading-tight';
-  return figure.length <= 17 ? 'text-[26px] leading-tight' : 'text-[20px] leading-tight';
+  const longestEnd = Math.max(...figure.split('–').map((end) => end.length));
+  return longestEnd <= 16 ? 'text-[26px] leading-tight' : 'text-[20px] leading-tight';
 }
 
 function doubtsAbout(rows: InventoryTotal['rows'], format: Format): string {

@@ -9,6 +9,8 @@ import {
 import { QueryClient, type QueryKey, queryOptions } from '@tanstack/react-query';
 import type { Backend, Tagged } from '@/ports/backend';
 
+const FRESH_FOR_MS = 5 * MINUTE;
+
 export const createQueryClient = () =>
   new QueryClient({
     defaultOptions: {
@@ -19,7 +21,7 @@ export const createQueryClient = () =>
         networkMode: 'always',
         retry: false,
         refetchOnReconnect: 'always',
-        staleTime: 5 * MINUTE,
+        staleTime: FRESH_FOR_MS,
       },
     },
   });
@@ -29,7 +31,7 @@ export type Queries = ReturnType<typeof createQueries>;
 /** Every key is the kind of data, then its game, so that the cache can be evicted by game. */
 export function createQueries(backend: Backend) {
   const itemKey = (kind: string, itemId: string) => [kind, splitItemId(itemId).gameId, itemId];
-  const read = <T>(queryKey: QueryKey, queryFn: () => Promise<T>, staleTime = 5 * MINUTE) =>
+  const read = <T>(queryKey: QueryKey, queryFn: () => Promise<T>, staleTime = FRESH_FOR_MS) =>
     queryOptions({ queryKey, queryFn, staleTime });
 
   return {

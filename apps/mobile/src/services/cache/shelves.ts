@@ -61,11 +61,10 @@ export function createShelves(device: Device, currentGameId: () => string | null
 
   return {
     names: async () => (await readIndex()).map(({ name }) => name),
-    getItem: (name: string) =>
-      device.exclusive(async () => {
-        const shelf = (await readIndex()).find((shelf) => shelf.name === name);
-        return shelf ? store.read(shelf.pages) : null;
-      }),
+    async getItem(name: string) {
+      const shelf = (await readIndex()).find((shelf) => shelf.name === name);
+      return shelf ? store.read(shelf.pages) : null;
+    },
     /** Text that cannot be made to fit is not stored, and the shelf keeps what it had. */
     setItem: (name: string, text: string) => device.exclusive(() => put(name, text)),
     removeItem: (name: string) =>

@@ -2,7 +2,6 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { Query, QueryClient } from '@tanstack/react-query';
 import {
   type PersistedClient,
-  type Persister,
   persistQueryClientRestore,
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
@@ -10,7 +9,7 @@ import { oneAtATime } from '@/lib/one-at-a-time';
 import { shelfName, type Shelves } from './shelves';
 
 /** Change this whenever a cached reply changes shape. Shelves of another format are dropped. */
-export const CACHE_FORMAT = '1';
+const CACHE_FORMAT = '1';
 
 /** Bounds the shelves that hold a query for each item opened. */
 const MOST_QUERIES_PER_SHELF = 40;
@@ -19,11 +18,18 @@ function shelfOf({ queryKey: [kind, gameId = ''] }: Pick<Query, 'queryKey'>): st
   return shelfName(String(gameId), String(kind));
 }
 
-/** Stores the data without the failure of a later refetch, which means nothing after a restart. */
+/** After a restart an earlier failure means nothing, and the data is checked when first shown. */
+const AS_RESTORED = {
+  status: 'success',
+  error: null,
+  fetchFailureReason: null,
+  isInvalidated: true,
+};
+
 function serialize(client: PersistedClient): string {
   const queries = client.clientState.queries.map((query) => ({
     ...query,
-    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    state: { ...query.state, ...AS_RESTORED },
   }));
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
@@ -35,7 +41,7 @@ export function createStoredCache(queryClient: QueryClient, shelves: Shelves) {
   const waiting = new Set<string>();
 
   function optionsFor(key: string) {
-    const persister: Persister = createAsyncStoragePersister({ storage: shelves, key, serialize });
+    const persister = createAsyncStoragePersister({ storage: shelves, key, serialize });
     return { queryClient, persister, buster: CACHE_FORMAT };
   }
 

@@ -1,4 +1,5 @@
 import { HOUR, MINUTE, SECOND } from '@evenhand/contracts';
+import { backOff } from '@/lib/back-off';
 import { oneAtATime } from '@/lib/one-at-a-time';
 import { BackendError, isFinal } from '@/ports/backend';
 import type { UserStore } from '../storage/store';
@@ -61,13 +62,9 @@ export function createOutbox(store: UserStore) {
   return {
     /** Sends now, even during a back-off. Resolves when all is sent or something has failed. */
     flush,
-    /** Entries of a kind wait until it has a handler. Returns the way to take the handler off. */
-    handle<K extends Kind>(kind: K, handler: Handlers[K]): () => void {
+    /** Entries of a kind wait until it has a handler. Set them before `start`. */
+    handle<K extends Kind>(kind: K, handler: Handlers[K]): void {
       handlers[kind] = handler;
-      sendUnlessWaiting();
-      return () => {
-        handlers[kind] = undefined;
-      };
     },
     /** Sends entries as they are saved, and retries. Returns the way to stop. */
     start(): () => void {
@@ -83,9 +80,7 @@ export function createOutbox(store: UserStore) {
   };
 }
 
-/** Jittered, so that phones don't all return at once after an outage. */
 function waitAfter(failures: number, error: unknown): number {
-  const backOff = Math.min(FIRST_WAIT_MS * 2 ** failures, LONGEST_WAIT_MS);
   const asked = error instanceof BackendError ? Math.min(error.retryAfterMs, HOUR) : 0;
-  return Math.max(asked, backOff * (0.75 + Math.random() / 4));
+  return Math.max(asked, backOff(failures, FIRST_WAIT_MS, LONGEST_WAIT_MS));
 }

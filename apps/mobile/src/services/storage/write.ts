@@ -1,6 +1,7 @@
 import type { InventoryEntry } from '@evenhand/contracts';
 import * as z from 'zod';
 import { chunk } from '@/lib/chunk';
+import { readJson } from '@/lib/read-json';
 import type { Device } from '@/ports/device';
 import { InventoryRow, toRow } from './inventory-rows';
 import { type Head, HEAD_KEY, ROWS_PER_PAGE, slotPages, type Snapshot } from './layout';
@@ -43,19 +44,22 @@ function planInventory(inventory: InventoryEntry[], before?: Snapshot): PlannedP
 export async function commit(device: Device, plan: Plan, before: Head): Promise<Head> {
   const store = slotPages(device, before.slot);
   const head: Head = { version: FORMAT_VERSION, slot: before.slot, pages: {} };
-  const keepOnly = ({ pages }: Head) => store.keepOnly(Object.values(pages).flat());
   try {
     for (const [field, planned] of plan) {
       const pages: string[] = (head.pages[field] = []);
-      for (const next of planned)
+      for (const next of planned) {
         pages.push('page' in next ? next.page : await store.add(next.text));
+      }
     }
+    await device.storage.setItem(HEAD_KEY, JSON.stringify(head));
   } catch (error) {
-    await keepOnly(before);
+    // A head whose write reports failure may yet have landed, and would need its pages.
+    const landed = readJson(await device.storage.getItem(HEAD_KEY), Head).data ?? before;
+    await store.keepOnly([...pagesOf(before), ...pagesOf(landed)]);
     throw error;
   }
-  // Outside the try: a write that reports failure may yet have landed, and would need its pages.
-  await device.storage.setItem(HEAD_KEY, JSON.stringify(head));
-  await keepOnly(head);
+  await store.keepOnly(pagesOf(head));
   return head;
 }
+
+const pagesOf = (head: Head) => Object.values(head.pages).flat();
