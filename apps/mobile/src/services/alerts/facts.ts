@@ -7,6 +7,7 @@ import {
   type PriceMove,
 } from '@evenhand/contracts';
 import { deviceFormat } from '@/lib/device-format';
+import { belledItemId } from '../bells/bells';
 import { catalogueOf } from '../cache/queries';
 import type { Runtime } from '../runtime';
 import type { UserData } from '../storage/schema';
@@ -53,7 +54,7 @@ export function gatherFacts(runtime: Runtime, data: UserData): Omit<AlertFacts, 
     settings: data.alertSettings,
     bells: data.bells.map((bell) => ({
       ...bell,
-      itemId: cachedCatalogue(runtime, bell.gameId)?.item(bell.itemId)?.id ?? bell.itemId,
+      itemId: belledItemId(bell, cachedCatalogue(runtime, bell.gameId)),
     })),
     shops: gamesOf(data.bells).flatMap((gameId) => {
       const shops = queryClient.getQueryData(queries.shops(gameId).queryKey);
