@@ -26,8 +26,8 @@ export type CurveLayout = NonNullable<ReturnType<typeof layOutCurve>>;
 
 const INSET = 10;
 const SHORTEST_BAR = 4;
-/** How far past the line the scale stretches for the lists' range, so one wild list can't flatten it. */
-const BAND_REACH = 0.5;
+/** The scale leaves out a list this many times off the line, which it would flatten. */
+const BAND_REACH = 2;
 
 export const isMeasured = (point: CurvePoint): boolean =>
   point.value !== null || point.low !== null;
@@ -49,8 +49,8 @@ function scaleOf(points: readonly CurvePoint[]) {
   const drawn = numbers(
     points.flatMap(({ value, low, high }) => (value === null ? [low, high] : [value])),
   );
-  const floor = Math.min(...drawn) * (1 - BAND_REACH);
-  const ceiling = Math.max(...drawn) * (1 + BAND_REACH);
+  const floor = Math.min(...drawn) / BAND_REACH;
+  const ceiling = Math.max(...drawn) * BAND_REACH;
   const nearby = numbers(points.flatMap(({ low, high }) => [low, high])).filter(
     (end) => end >= floor && end <= ceiling,
   );

@@ -33,18 +33,13 @@ export function Curve({ points, label, height = 160 }: CurveProps) {
   const date = format.utcDay(point.date);
   return (
     <View className="gap-2">
-      <View testID="curve-reading" className="flex-row flex-wrap items-baseline gap-x-3">
-        <Text variant="label" tone="muted">
-          {date}
+      <View testID="curve-reading">
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {note ? `${date} · ${note}` : date}
         </Text>
-        <Text mono bold className="max-w-full grow">
+        <Text variant="heading" mono bold>
           {figure}
         </Text>
-        {note && (
-          <Text variant="caption" tone="muted">
-            {note}
-          </Text>
-        )}
       </View>
       <View className="flex-row gap-2">
         <View className="flex-1 gap-1">

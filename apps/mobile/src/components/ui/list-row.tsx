@@ -28,7 +28,7 @@ export function ListRow({
   ...props
 }: ListRowProps) {
   const frame = cn(
-    'min-h-14 flex-row flex-wrap content-center items-center gap-x-3 gap-y-1 border-b border-line/60 px-4 py-2.5',
+    'min-h-14 flex-row flex-wrap content-center items-center justify-end gap-x-3 gap-y-1 border-b border-line/60 px-4 py-2.5',
     selected && 'bg-raised',
     className,
   );

@@ -13,14 +13,14 @@ interface ToastCardProps {
 
 export function ToastCard({ message, problem, onUndo }: ToastCardProps) {
   return (
-    <View className="min-h-12 flex-row items-center gap-2.5 rounded-card border border-faded bg-raised pr-1 pl-3.5 native:mx-4">
+    <View className="min-h-12 flex-row items-center gap-2 rounded-card border border-faded bg-raised pr-1 pl-3 native:mx-13">
       <Icon
         icon={problem ? WarningIcon : CheckIcon}
         size={16}
         tone={problem ? 'loss' : 'ink'}
         weight="bold"
       />
-      <Text variant="small" className="flex-1 py-2 pr-2">
+      <Text variant="small" className="flex-1 py-2">
         {message}
       </Text>
       {onUndo && (

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 import { Toaster as WebToaster, toast } from 'sonner';
 
+const BETWEEN_HEADER_BUTTONS = { top: 4, left: 52, right: 52 };
+
 export const toasts = {
   show: (card: ReactElement, duration: number) =>
     toast.custom(() => card, { duration, className: 'w-full' }),
@@ -11,7 +13,7 @@ export const toasts = {
 /** At the top, and outside the app's root so that an open sheet's backdrop cannot cover it. */
 export function Toaster() {
   return createPortal(
-    <WebToaster position="top-center" offset={12} mobileOffset={{ top: 4 }} />,
+    <WebToaster position="top-center" offset={12} mobileOffset={BETWEEN_HEADER_BUTTONS} />,
     document.body,
   );
 }
