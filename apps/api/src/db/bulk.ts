@@ -39,3 +39,26 @@ export async function deleteRows<T extends PgTable, K extends keyof Row<T> & str
     await db.delete(table).where(sql`(${sql.join(columns, sql`, `)}) in (${batch})`);
   }
 }
+
+/**
+ * Reads many rows, in no order, as one JSON array per column: several times quicker than having
+ * the driver parse each cell. Only for tables whose values JSON can hold, so none with timestamps.
+ */
+export async function selectRows<T extends PgTable>(
+  db: Database,
+  table: T,
+  where: SQL | undefined,
+): Promise<Row<T>[]> {
+  const arrays = Object.entries(getTableColumns(table)).map(
+    ([key, column]) => [key, sql<unknown[] | null>`json_agg(${column})`] as const,
+  );
+  const [columns = {}] = await db
+    .select(Object.fromEntries(arrays))
+    .from(table as PgTable)
+    .where(where);
+  const rows: Record<string, unknown>[] = [];
+  for (const [key, cells] of Object.entries(columns)) {
+    cells?.forEach((cell, at) => ((rows[at] ??= { ...columns })[key] = cell));
+  }
+  return rows;
+}

@@ -178,3 +178,16 @@ test('two items of one list are merged only by force', async () => {
   await game.read('a', { Owl: 10, Crow: 10 });
   expect(await prices()).toEqual({ Crow: [10] });
 });
+
+test('a name that a list rewords is offered to the curator, and an older like name is not', async () => {
+  await game.read('a', { 'Eagle Matrix': 10, 'Eagle Matrix II': 90 });
+  game.wait(DAY);
+  await game.read('a', { 'Matrix Eagle': 11, 'Eagle Matrix II': 90 });
+  const [dropped, ...others] = await unmatched();
+  expect([dropped, others]).toMatchObject([
+    { status: 'dropped', suggestions: [{ name: 'Matrix Eagle' }] },
+    [],
+  ]);
+  await game.curator('items', 'link', dropped.row, 'matrix eagle');
+  expect(await game.history('eagle matrix', 2)).toEqual([10, 11]);
+});

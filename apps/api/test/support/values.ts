@@ -23,6 +23,9 @@ export function useGame(options = undefined) {
     run: (...args) => game.service.run(...args, '--game', game.id),
     imports: (verb, id, ...flags) => game.service.curator('imports', verb, String(id), ...flags),
     show: (name) => game.curator('items', 'show', name),
+    consensus: async (name) => (await game.show(name)).consensus,
+    /** SQL in which $1 is the game's id. */
+    query: async (text) => (await game.service.ctx.pool.query(text, [game.id])).rows,
     catalogue: () => loadCatalogue(game.service.ctx, game.id),
     sheet: (source, text, ...flags) =>
       game.curator('import', game.service.file('sheet.csv', text), '--source', source, ...flags),

@@ -59,18 +59,18 @@ function addViews(items: Command, session: CuratorSession): void {
       const found = await listUnmatched(await session.context(), game, source);
       const rows = found
         .slice(0, MAX_TABLE_ROWS)
-        .map(({ row, name, category, rarity, familyId, suggestions }) => [
+        .map(({ status, row, name, category, rarity, suggestions }) => [
           row,
           name,
           [rarity, category].filter(Boolean).join(' '),
-          familyId ?? 'ambiguous',
+          status,
           suggestions.map((each) => `${each.name} [${each.familyId}]`).join('\n') || null,
         ]);
       const more =
         found.length > rows.length
           ? `\nAnd ${found.length - rows.length} more, which --json shows.`
           : '';
-      session.print(found, () => table(['Row', 'Name', 'Kind', 'Item', 'Might be'], rows) + more);
+      session.print(found, () => table(['Row', 'Name', 'Kind', 'Status', 'Might be'], rows) + more);
     });
 }
 

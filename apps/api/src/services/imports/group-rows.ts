@@ -31,15 +31,20 @@ export function groupRows(
 }
 
 /** Rows of one name are several things where their ids differ or, without ids, their traits do. */
-const tellApart = (namesakes: Rows): Rows[] =>
-  [...groupBy(namesakes, (row) => row.externalId)].flatMap(([id, rows]) => {
-    const varies =
-      !id &&
-      TRAITS.some(
-        (trait) => new Set(rows.map((row) => traitKey(row[trait])).filter(Boolean)).size > 1,
-      );
-    return varies ? [...groupBy<ValueRow, string>(rows, traitsKey).values()] : [rows];
-  });
+function tellApart(rows: Rows): Rows[] {
+  const [{ externalId }] = rows;
+  if (rows.some((row) => row.externalId !== externalId)) {
+    return [...groupBy(rows, (row) => row.externalId).values()].flatMap(tellApart);
+  }
+  const varies =
+    !externalId &&
+    rows.length > 1 &&
+    TRAITS.some((trait) => {
+      const words = [...new Set(rows.map((row) => row[trait]))];
+      return new Set(words.map(traitKey).filter(Boolean)).size > 1;
+    });
+  return varies ? [...groupBy<ValueRow, string>(rows, traitsKey).values()] : [rows];
+}
 
 /** In a dated history, one thing may change its id, its rarity or its name from a day to the next. */
 function followHistory(groups: RowGroup[], timeOf: (row: ValueRow) => number): RowGroup[] {

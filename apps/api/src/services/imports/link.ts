@@ -5,7 +5,7 @@ import type { FamilyBook } from '../items/family-book';
 import { contradict, traitKey, TRAITS, type Traits } from '../items/names';
 import type { ListRecord } from './records';
 
-const MAX_NAMESAKES = 500;
+const MAX_NAMESAKES = 100;
 
 /** A record with its listing as it will be stored and, unless it is new, as it was. */
 export interface Entry {
@@ -28,37 +28,40 @@ export function linkEntries(
   if (!entries.some(isOpen)) return;
   const listed = new Set(entries.map(({ listing }) => listing.familyNumber));
   const formerly = groupBy(absent, (listing) => listing.familyNumber);
+  // A list that already has a record for a family means something else by a second one.
+  const freeFor = ([{ record }]: Thing, named: FamilyRow[]) =>
+    named.filter(
+      ({ number }) =>
+        !listed.has(number) && !formerly.get(number)?.every((old) => contradict(old, record)),
+    );
 
   for (const [key, namesakes] of groupBy(entries, ({ record }) => record.key)) {
     if (!namesakes.some(isOpen)) continue;
     const things = toThings(namesakes);
     const named = book.named(key);
-    // A list that already has a record for a family means something else by a second one.
-    const freeFor = ([{ record }]: Thing) =>
-      named.filter(
-        ({ number }) =>
-          !listed.has(number) && !formerly.get(number)?.every((old) => contradict(old, record)),
-      );
-
-    for (const thing of things) {
-      const unique = things.length === 1 && named.length <= 1;
-      const family = unique ? freeFor(thing)[0] : mutualBest(thing, things, freeFor(thing), book);
+    for (const thing of named.length > 0 ? things : []) {
+      const unique = things.length === 1 && named.length === 1;
+      const free = freeFor(thing, named);
+      const family = unique ? free[0] : mutualBest(thing, things, free, book);
       if (!family) continue;
       listed.add(family.number);
       for (const { listing } of thing) listing.familyNumber = family.number;
     }
-    for (const thing of things.filter(([first]) => isOpen(first))) {
-      const [
-        {
-          record,
-          listing: { sourceKey },
-        },
-      ] = thing;
-      const candidates = freeFor(thing).map(({ number }) => number);
-      const outcome =
-        candidates.length > 0 ? { candidates } : { familyNumber: book.create(record, sourceKey) };
-      for (const { listing } of thing) Object.assign(listing, outcome);
-    }
+    for (const thing of things)
+      if (isOpen(thing[0])) leaveUnmatched(thing, freeFor(thing, named), book);
+  }
+}
+
+/** A thing that might be one of these families waits. With none, it becomes a family of its own. */
+function leaveUnmatched(thing: Thing, candidates: FamilyRow[], book: FamilyBook): void {
+  const {
+    record,
+    listing: { sourceKey },
+  } = thing[0];
+  const own = candidates.length === 0 ? book.create(record, sourceKey) : null;
+  for (const { listing } of thing) {
+    listing.familyNumber = own;
+    listing.candidates = own ? null : candidates.map(({ number }) => number);
   }
 }
 

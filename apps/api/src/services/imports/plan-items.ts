@@ -81,19 +81,14 @@ function describeFamilies(
       family.name === (before ?? listing).name &&
       !described.has(family.number);
     if (leads) described.add(family.number);
-    const pick = (given: string | null, held: string | null) =>
-      leads ? (given ?? held) : (held ?? given);
-    const trait = (key: keyof Traits) => {
-      const word = pick(record[key], family[key]);
-      return word === family[key] ? word : (book.spelling(key, word) ?? word);
-    };
     const name = leads ? record.name : family.name;
+    const [first, second] = leads ? [record, family] : [family, record];
     const newForms = [...record.forms.keys()].filter((form) => !family.forms.includes(form));
     book.edit(family.number, {
       name,
-      category: trait('category'),
-      rarity: trait('rarity'),
-      imageUrl: pick(record.imageUrl, family.imageUrl),
+      category: asGameSpells(book, family, 'category', first.category ?? second.category),
+      rarity: asGameSpells(book, family, 'rarity', first.rarity ?? second.rarity),
+      imageUrl: first.imageUrl ?? second.imageUrl,
       aliases: withAliases({ name, aliases: family.aliases }, [
         ...((listing !== before && defined.get(record.key)) || []),
         ...record.aliases,
@@ -103,3 +98,10 @@ function describeFamilies(
     });
   }
 }
+
+const asGameSpells = (
+  book: FamilyBook,
+  family: Traits,
+  trait: keyof Traits,
+  word: string | null,
+) => (word === family[trait] ? word : (book.spelling(trait, word) ?? word));

@@ -73,6 +73,10 @@ export async function planImport(
     (a, b) => a.source.position - b.source.position || a.source.key - b.source.key,
   );
   const unit = checkUnit(own, lists);
+  for (const list of referenceOf(lists) === own ? stored.others : []) {
+    const { doubt } = checkUnit(list, lists);
+    warn(doubt && `${list.source.id}: ${doubt}`);
+  }
   const report: ImportReport = {
     rows: reading.rows.length,
     priced,

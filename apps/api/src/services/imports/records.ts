@@ -61,20 +61,21 @@ const refusal = ({ line, name }: ValueRow, fault: string): Problem =>
     `${line ? `Row ${line}` : 'The row'} ("${tidy(name.slice(0, 60))}"): ${fault}.`,
   );
 
+const latest = (rows: ValueRow[], field: 'category' | 'rarity' | 'imageUrl') =>
+  rows.findLast((row) => row[field])?.[field];
+
 function toRecord({ key, rows, newest }: RowGroup, forms: ListRecord['forms']): ListRecord {
-  const latest = (field: 'category' | 'rarity' | 'imageUrl') =>
-    newest[field] || rows.findLast((row) => row[field])?.[field];
   const name = label(newest, newest.name);
   if (!name) throw refusal(newest, 'it has no name');
-  const picture = tidy(latest('imageUrl') ?? '');
+  const picture = tidy(latest(rows, 'imageUrl') ?? '');
   const aliases = new Set<string>();
   for (const row of rows) row.aliases?.forEach((alias) => aliases.add(alias));
   return {
     externalId: label(newest, newest.externalId),
     name,
     key,
-    category: label(newest, latest('category')),
-    rarity: label(newest, latest('rarity')),
+    category: label(newest, latest(rows, 'category')),
+    rarity: label(newest, latest(rows, 'rarity')),
     imageUrl: PICTURE_ADDRESS.test(picture) ? picture : null,
     aliases: [...aliases].flatMap((alias) => label(newest, alias) ?? []),
     forms,

@@ -6,13 +6,7 @@ import { sources } from '../../db/schema/sources';
 import { figures } from '../../db/schema/values';
 import { Problem } from '../../lib/problem';
 import { openFamilyBook } from '../items/family-book';
-import {
-  loadFamilies,
-  loadListedForms,
-  loadListings,
-  saveFamilies,
-  saveListings,
-} from '../items/store';
+import { loadFamilies, loadListed, loadListings, saveFamilies, saveListings } from '../items/store';
 import { saveFigures } from '../values/figure-store';
 import { closeImport, listImports } from './log';
 import { reconcileLists } from './reconcile-lists';
@@ -66,11 +60,11 @@ const DETAILS = ['name', 'category', 'rarity', 'imageUrl'] as const;
 /** Takes back what the import did to families, but not what a curator or another list did since. */
 async function revertFamilies({ db }: Context, gameId: string, journal: ImportJournal) {
   const book = openFamilyBook(gameId, await loadFamilies(db, gameId));
-  const listed = await loadListedForms(db, gameId);
+  const listed = await loadListed(db, gameId);
   const keepForms = (number: number, kept: readonly string[]) =>
     book
       .get(number)
-      .forms.filter((form) => kept.includes(form) || listed.get(number)?.includes(form));
+      .forms.filter((form) => kept.includes(form) || listed.get(number)?.forms.includes(form));
 
   const created = new Set(journal.newFamilies);
   for (const { before, after } of journal.families.filter(

@@ -5,20 +5,14 @@ import { families, listings, type FamilyRow } from '../../db/schema/items';
 import { sources } from '../../db/schema/sources';
 import { figures } from '../../db/schema/values';
 import { Problem } from '../../lib/problem';
-import { changeGame } from '../games';
+import { changeGame, touchGame } from '../games';
 import { reconcileLists } from '../imports/reconcile-lists';
 import { openFamilyBook, type FamilyBook } from './family-book';
 import { describeListing, loadNamedListings, requireListing } from './list-records';
 import { nameKey, withAliases } from './names';
-import {
-  figuresOfListing,
-  loadFamilies,
-  loadListedForms,
-  saveFamilies,
-  saveListings,
-} from './store';
+import { figuresOfListing, loadFamilies, loadListed, saveFamilies, saveListings } from './store';
 
-/** Edits a game's families under its lock, then saves them and reconciles its lists again. */
+/** Edits a game's families under its lock, then saves them. */
 export const editFamilies = <T>(
   outer: Context,
   gameId: string,
@@ -33,7 +27,7 @@ export const editFamilies = <T>(
       edited.map(({ after }) => after),
       added,
     );
-    await reconcileLists(ctx, gameId);
+    await touchGame(ctx, gameId);
     return result;
   });
 
@@ -50,6 +44,7 @@ export const mergeFamilies = (
     if (family === heir) throw new Problem('invalid', `Both are ${heir.name} already.`);
     if (!force) await refuseIfListedApart(ctx, family, heir);
     await merge(ctx, book, family, heir);
+    await reconcileLists(ctx, gameId);
     return {
       from: makeFamilyId(gameId, family.number),
       into: makeFamilyId(gameId, heir.number),
@@ -121,7 +116,7 @@ export const linkListing = (
       : book.create({ ...listing, key: nameKey(name) }, sourceKey);
     const linked = { ...listing, familyNumber, candidates: null };
     await saveListings(ctx.db, [linked]);
-    const listed = (await loadListedForms(ctx.db, gameId, familyNumber)).get(familyNumber) ?? [];
+    const listed = (await loadListed(ctx.db, gameId, familyNumber)).get(familyNumber)?.forms ?? [];
     const family = book.get(familyNumber);
     book.edit(familyNumber, {
       category: family.category ?? category,
@@ -129,5 +124,6 @@ export const linkListing = (
       forms: [...new Set([...family.forms, ...listed])],
     });
     if (wasAlone) await merge(ctx, book, book.get(former), book.get(familyNumber));
+    await reconcileLists(ctx, gameId);
     return describeListing(gameId, linked);
   });

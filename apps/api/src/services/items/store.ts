@@ -1,5 +1,5 @@
-import { and, eq, sql } from 'drizzle-orm';
-import { deleteRows, insertRows } from '../../db/bulk';
+import { and, eq, isNull, max, min, sql } from 'drizzle-orm';
+import { deleteRows, insertRows, selectRows } from '../../db/bulk';
 import type { Database } from '../../db/client';
 import { families, listings, type FamilyRow, type ListingRow } from '../../db/schema/items';
 import { sources } from '../../db/schema/sources';
@@ -13,11 +13,13 @@ export const figuresOfListing = and(
 /** Whether users see a family: it is neither merged away nor left over from an undone import. */
 export const isShown = (family: FamilyRow): boolean => family.forms.length > 0;
 
-export const loadFamilies = (db: Database, gameId: string): Promise<FamilyRow[]> =>
-  db.select().from(families).where(eq(families.gameId, gameId)).orderBy(families.number);
+const byNumber = (a: { number: number }, b: { number: number }) => a.number - b.number;
 
-export const loadListings = (db: Database, sourceKey: number): Promise<ListingRow[]> =>
-  db.select().from(listings).where(eq(listings.sourceKey, sourceKey)).orderBy(listings.number);
+export const loadFamilies = async (db: Database, gameId: string): Promise<FamilyRow[]> =>
+  (await selectRows(db, families, eq(families.gameId, gameId))).sort(byNumber);
+
+export const loadListings = async (db: Database, sourceKey: number): Promise<ListingRow[]> =>
+  (await selectRows(db, listings, eq(listings.sourceKey, sourceKey))).sort(byNumber);
 
 export async function saveFamilies(db: Database, changed: FamilyRow[], added: FamilyRow[] = []) {
   await deleteRows(db, families, ['gameId', 'number'], changed);
@@ -29,12 +31,16 @@ export async function saveListings(db: Database, changed: ListingRow[], added: L
   await insertRows(db, listings, [...changed, ...added]);
 }
 
-/** The forms for which some list has ever had a row, by family number. */
-export async function loadListedForms(db: Database, gameId: string, familyNumber?: number) {
+/** What the lists have ever said of each family, or of one, by family number. */
+export async function loadListed(db: Database, gameId: string, familyNumber?: number) {
   const rows = await db
     .select({
       number: listings.familyNumber,
       forms: sql<string[]>`array_agg(distinct ${figures.form})`,
+      firstDay: min(figures.firstDay),
+      /** Some list's newest read had it. */
+      current: sql<boolean>`bool_or(${isNull(figures.measuredAt)})`,
+      leftAt: max(figures.measuredAt),
     })
     .from(listings)
     .innerJoin(sources, eq(sources.key, listings.sourceKey))
@@ -46,5 +52,6 @@ export async function loadListedForms(db: Database, gameId: string, familyNumber
       ),
     )
     .groupBy(listings.familyNumber);
-  return new Map(rows.map(({ number, forms }) => [number, forms]));
+  return new Map(rows.map((row) => [row.number, row]));
 }
+export type Listed = Awaited<ReturnType<typeof loadListed>>;

@@ -3,10 +3,12 @@ import type { Context } from '../../context';
 import type { FamilyRow } from '../../db/schema/items';
 import { groupBy } from '../../lib/group';
 import { requireGame } from '../games';
+import { dayOf } from '../values/runs';
+import { openFamilyBook } from './family-book';
 import { describeListing, loadNamedListings, type NamedListing } from './list-records';
 import { letterPairs, overlap, traitKey } from './names';
 import { qualifiersOf } from './qualifiers';
-import { isShown, loadFamilies } from './store';
+import { isShown, loadFamilies, loadListed, type Listed } from './store';
 
 const MAX_SUGGESTIONS = 3;
 const MIN_LIKENESS = 0.6;
@@ -14,48 +16,61 @@ const MIN_LIKENESS = 0.6;
 const OTHER_CATEGORY = 0.8;
 
 /**
- * The rows that need a curator's eye: `ambiguous` ones wait without an item, and `unmatched` ones
- * became an item that no other list has. The most trusted list's own items are taken as they are.
+ * The rows that need a curator's eye:
+ * - `ambiguous` rows wait without an item.
+ * - `dropped` rows have left every list, and an item with a like name has appeared since.
+ * - `unmatched` rows became an item that no other list has. Those of the most trusted list are
+ *   shown only when it is asked for.
  */
 export async function listUnmatched(ctx: Context, gameId: string, sourceId?: string) {
   await requireGame(ctx, gameId);
   const listings = await loadNamedListings(ctx, gameId);
   const stored = await loadFamilies(ctx.db, gameId);
-  const families = new Map(stored.map((family) => [family.number, family]));
   const qualifiers = qualifiersOf(stored.filter(isShown));
+  const review = reviewer(gameId, listings, stored, await loadListed(ctx.db, gameId));
+  const trusted = sourceId ? undefined : listings[0]?.sourceId;
+  return listings
+    .filter((listing) => !sourceId || listing.sourceId === sourceId)
+    .flatMap((listing) => {
+      const found = review(listing, listing.sourceId === trusted);
+      if (!found) return [];
+      const suggestions = found.families.map(({ number, name }) => ({
+        familyId: makeFamilyId(gameId, number),
+        name: qualifiedName({ name, qualifier: qualifiers.get(number) ?? null }),
+      }));
+      return { status: found.status, ...describeListing(gameId, listing), suggestions };
+    })
+    .sort((a, b) => a.status.localeCompare(b.status));
+}
+
+function reviewer(gameId: string, listings: NamedListing[], stored: FamilyRow[], listed: Listed) {
+  const { heirOf } = openFamilyBook(gameId, stored);
   const similarTo = similarityIndex(stored.filter(isShown));
   const byFamily = groupBy(listings, (listing) => listing.familyNumber);
   const listsOf = (number: number) => (byFamily.get(number) ?? []).map((each) => each.sourceId);
 
-  const wanted = (listing: NamedListing) =>
-    (!sourceId || listing.sourceId === sourceId) &&
-    (listing.familyNumber === null ||
-      ((sourceId !== undefined || listing.sourceId !== listings[0]?.sourceId) &&
-        listsOf(listing.familyNumber).every((id) => id === listing.sourceId)));
-
-  function suggest(listing: NamedListing): FamilyRow[] {
-    if (listing.candidates) {
-      const heirs = new Set(
-        listing.candidates.map((number) => families.get(number)?.mergedInto ?? number),
-      );
-      return [...heirs].flatMap((number) => families.get(number) ?? []).filter(isShown);
+  return (listing: NamedListing, trusted: boolean) => {
+    const { familyNumber, candidates, sourceId } = listing;
+    if (familyNumber === null) {
+      return {
+        status: 'ambiguous',
+        families: [...new Set(candidates?.map(heirOf))].filter(isShown),
+      };
     }
-    return similarTo(listing)
-      .filter(({ number }) => !listsOf(number).includes(listing.sourceId))
-      .slice(0, MAX_SUGGESTIONS);
-  }
-
-  return listings
-    .filter(wanted)
-    .map((listing) => ({
-      status: listing.familyNumber === null ? 'ambiguous' : 'unmatched',
-      ...describeListing(gameId, listing),
-      suggestions: suggest(listing).map(({ number, name }) => ({
-        familyId: makeFamilyId(gameId, number),
-        name: qualifiedName({ name, qualifier: qualifiers.get(number) ?? null }),
-      })),
-    }))
-    .sort((a, b) => a.status.localeCompare(b.status));
+    const span = listed.get(familyNumber);
+    if (span?.leftAt && !span.current) {
+      const from = Math.max(dayOf(span.leftAt), (span.firstDay ?? 0) + 1);
+      const newer = similarTo(listing).filter(
+        ({ number }) => (listed.get(number)?.firstDay ?? 0) >= from,
+      );
+      if (newer.length > 0) return { status: 'dropped', families: newer.slice(0, MAX_SUGGESTIONS) };
+    }
+    if (trusted || listsOf(familyNumber).some((id) => id !== sourceId)) return undefined;
+    const elsewhere = similarTo(listing).filter(
+      ({ number }) => !listsOf(number).includes(sourceId),
+    );
+    return { status: 'unmatched', families: elsewhere.slice(0, MAX_SUGGESTIONS) };
+  };
 }
 
 /** Finds the families with a name or nickname like a record's, the likest first. */

@@ -1,6 +1,6 @@
 import { DAY } from '@evenhand/contracts';
 import { and, eq, gte, or, sql } from 'drizzle-orm';
-import { deleteRows, insertRows } from '../../db/bulk';
+import { deleteRows, insertRows, selectRows } from '../../db/bulk';
 import type { Database } from '../../db/client';
 import type { SourceRow } from '../../db/schema/sources';
 import { figures, type FigureRow } from '../../db/schema/values';
@@ -46,11 +46,8 @@ export async function loadFigures(
   sinceDay?: number,
 ): Promise<ListFigures> {
   const wanted = sinceDay === undefined ? sql`${figures.latest}` : latestOrSince(sinceDay);
-  const rows = await db
-    .select()
-    .from(figures)
-    .where(and(eq(figures.sourceKey, source.key), wanted))
-    .orderBy(figures.firstDay);
+  const rows = await selectRows(db, figures, and(eq(figures.sourceKey, source.key), wanted));
+  rows.sort((a, b) => a.firstDay - b.firstDay);
   const list: ListFigures = new Map();
   for (const row of rows) {
     const series = seriesOf(list, row.listingNumber, row.form);
@@ -80,23 +77,35 @@ export function figureChanges(
         changedAt: run.changedAt,
         latest: at === runs.length - 1,
       }));
-      for (const row of stored) if (!holds(rows, row)) changes.removed.push(row);
-      for (const row of rows) if (!holds(stored, row)) changes.added.push(row);
+      compare(stored, rows, changes);
     }
   }
   return changes;
 }
 
-const holds = (rows: readonly FigureRow[], wanted: FigureRow): boolean =>
-  rows.some(
-    (row) =>
-      row.firstDay === wanted.firstDay &&
-      row.value === wanted.value &&
-      row.demand === wanted.demand &&
-      row.measuredAt === wanted.measuredAt &&
-      row.changedAt === wanted.changedAt &&
-      row.latest === wanted.latest,
-  );
+/** Walks two lists of rows, both oldest first, and notes those that only one of them has. */
+function compare(
+  stored: FigureRow[],
+  wanted: FigureRow[],
+  { removed, added }: FigureChanges,
+): void {
+  let at = 0;
+  for (const row of stored) {
+    for (let next = wanted[at]; next && next.firstDay < row.firstDay; next = wanted[++at])
+      added.push(next);
+    if (sameFigure(row, wanted[at])) at += 1;
+    else removed.push(row);
+  }
+  added.push(...wanted.slice(at));
+}
+
+const sameFigure = (a: FigureRow, b: FigureRow | undefined): boolean =>
+  a.firstDay === b?.firstDay &&
+  a.value === b.value &&
+  a.demand === b.demand &&
+  a.measuredAt === b.measuredAt &&
+  a.changedAt === b.changedAt &&
+  a.latest === b.latest;
 
 export async function saveFigures(db: Database, { removed, added }: FigureChanges): Promise<void> {
   await deleteRows(db, figures, ['sourceKey', 'listingNumber', 'form', 'firstDay'], removed);

@@ -1,6 +1,6 @@
 import type { ListPrice } from '@evenhand/contracts';
 import { covers, dayOf, type Run } from './runs';
-import { inGameUnit, type ListUnit } from './units';
+import { inGameUnit, ratioOn, type ListUnit } from './units';
 
 export interface DetailedPrice extends ListPrice {
   demand: string | null;
@@ -38,19 +38,7 @@ export function listPrice(
   if (run?.value == null) return undefined;
   const value = inGameUnit(list, run.value);
   if (value === null) return undefined;
-
-  // Neither a new ratio nor a list that rescales its figures is a price move. Of the earlier figure
-  // at that day's ratio and at today's, the nearer one leaves only what moved in both units.
-  const daysBefore = (days: number): number | null => {
-    const day = dayOf(run.measuredAt) - days;
-    const listed = newestRun(runs, day)?.value;
-    if (listed == null) return null;
-    if (listed === run.value) return value;
-    const then = inGameUnit(list, listed, day) ?? value;
-    const today = inGameUnit(list, listed) ?? value;
-    return Math.abs(then - value) < Math.abs(today - value) ? then : today;
-  };
-
+  const day = dayOf(run.measuredAt);
   return {
     sourceId: list.id,
     value,
@@ -58,8 +46,26 @@ export function listPrice(
     demand: run.demand,
     listedValue: run.value,
     changedAt: run.changedAt,
-    yesterday: daysBefore(1),
-    weekAgo: daysBefore(7),
-    monthAgo: daysBefore(30),
+    yesterday: comparable(list, runs, day - 1, run.value),
+    weekAgo: comparable(list, runs, day - 7, run.value),
+    monthAgo: comparable(list, runs, day - 30, run.value),
   };
+}
+
+/**
+ * An earlier day's figure, to measure a change from. Neither a new ratio nor a list that rescales
+ * its figures is a price move, so of that day's ratio and today's, it takes the one that moves less.
+ */
+function comparable(
+  unit: ListUnit,
+  runs: readonly Run[],
+  day: number,
+  latest: number,
+): number | null {
+  const listed = newestRun(runs, day)?.value;
+  if (listed == null) return null;
+  if (!unit.ownUnit || ratioOn(unit, day) === unit.ratio) return inGameUnit(unit, listed);
+  const [then, today] = [inGameUnit(unit, listed, day) ?? 0, inGameUnit(unit, listed) ?? 0];
+  const value = inGameUnit(unit, latest) ?? 0;
+  return Math.abs(then - value) < Math.abs(today - value) ? then : today;
 }
