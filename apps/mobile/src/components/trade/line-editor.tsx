@@ -1,10 +1,8 @@
 import {
   MAX_TRADE_QUANTITY,
-  quantityOf,
   withItemChanged,
   withLine,
   type Catalogue,
-  type Item,
   type TradeLine,
 } from '@evenhand/contracts';
 import { router } from 'expo-router';
@@ -17,32 +15,47 @@ import { toast } from '@/components/ui/toast';
 import { useTrade } from '@/hooks/use-trade';
 import { ListQuotes } from './list-quotes';
 
-interface LineEditorProps {
+export interface LineEdit {
   line: TradeLine;
+  /**
+   * How things stood when the editor opened. Every change is made afresh from there, so a line
+   * that passes through another's form on the way to its own does not take that one along.
+   */
+  start?: { lines: readonly TradeLine[]; line: TradeLine };
+}
+
+interface LineEditorProps {
+  edit: LineEdit;
   catalogue: Catalogue;
   now: number;
-  onItemChanged: (itemId: string) => void;
+  onEdit: (edit: LineEdit) => void;
   onDone: () => void;
 }
 
-export function LineEditor({ line, catalogue, now, onItemChanged, onDone }: LineEditorProps) {
-  const { lines, edit, replace } = useTrade(catalogue.game.id);
-  const item = catalogue.item(line.itemId);
-  const setQuantity = (quantity: number) => edit((all) => withLine(all, { ...line, quantity }));
+const TOO_MANY = `A side holds at most ${MAX_TRADE_QUANTITY} of an item.`;
 
-  function changeForm({ id, name }: Item) {
-    const changed = withItemChanged(lines, line, id);
-    if (!changed)
-      return toast(`That would be over ${MAX_TRADE_QUANTITY} of ${name}.`, { problem: true });
-    const undo = replace(changed);
-    if (quantityOf(lines, { ...line, itemId: id }) > 0) toast(`Joined with ${name}`, { undo });
-    onItemChanged(id);
+export function LineEditor({ edit, catalogue, now, onEdit, onDone }: LineEditorProps) {
+  const { lines, replace } = useTrade(catalogue.game.id);
+  const { line, start = { lines, line } } = edit;
+  const item = catalogue.item(line.itemId);
+
+  function change({ itemId = line.itemId, quantity = line.quantity }) {
+    const resized = withLine(start.lines, { ...start.line, quantity });
+    const changed = resized && withItemChanged(resized, start.line, itemId);
+    if (!changed) return toast(TOO_MANY, { problem: true });
+    replace(changed);
+    onEdit({ line: { ...line, itemId, quantity }, start });
   }
 
-  const thenClose = (action: () => void) => () => {
+  function remove() {
+    change({ quantity: 0 });
     onDone();
-    action();
-  };
+  }
+
+  function showDetails() {
+    onDone();
+    router.push(`/item/${line.itemId}`);
+  }
 
   return (
     <>
@@ -52,21 +65,21 @@ export function LineEditor({ line, catalogue, now, onItemChanged, onDone }: Line
           value={line.quantity}
           min={1}
           max={MAX_TRADE_QUANTITY}
-          onChange={setQuantity}
+          onChange={(quantity) => change({ quantity })}
         />
         <Price value={catalogue.value(line.itemId, now)} now={now} />
       </View>
       <ListQuotes itemId={line.itemId} catalogue={catalogue} now={now} />
-      {item && <FormChooser catalogue={catalogue} item={item} onChange={changeForm} />}
+      {item && (
+        <FormChooser
+          catalogue={catalogue}
+          item={item}
+          onChange={({ id }) => change({ itemId: id })}
+        />
+      )}
       <View className="flex-row flex-wrap gap-2">
-        <Button label="Remove" variant="outline" onPress={thenClose(() => setQuantity(0))} />
-        {item && (
-          <Button
-            label="Details"
-            variant="outline"
-            onPress={thenClose(() => router.push(`/item/${item.id}`))}
-          />
-        )}
+        <Button label="Remove" variant="outline" onPress={remove} />
+        {item && <Button label="Details" variant="outline" onPress={showDetails} />}
         <Button label="Done" className="grow" onPress={onDone} />
       </View>
     </>

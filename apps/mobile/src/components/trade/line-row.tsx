@@ -1,6 +1,6 @@
 import { formLabel, weeklyFall, type Catalogue, type TradeLine } from '@evenhand/contracts';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AgeLabel } from '@/components/price/age-label';
 import { ItemTile } from '@/components/price/item-tile';
 import { ageTone, priceText } from '@/components/price/price-text';
@@ -8,8 +8,11 @@ import { ValueBadges } from '@/components/price/value-badges';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useFormat } from '@/hooks/use-format';
+import { cn } from '@/lib/cn';
 import type { OpenSheet } from './trade-sheets';
 import { itemName } from './words';
+
+const LARGE_TEXT = 1.3;
 
 interface LineRowProps {
   line: TradeLine;
@@ -20,7 +23,8 @@ interface LineRowProps {
 
 export const LineRow = memo(function LineRow({ line, catalogue, now, onOpen }: LineRowProps) {
   const format = useFormat();
-  const { side, itemId, quantity } = line;
+  const beside = useWindowDimensions().fontScale < LARGE_TEXT;
+  const { itemId, quantity } = line;
   const item = catalogue.item(itemId);
   const value = catalogue.value(itemId, now);
   const name = (item && catalogue.family(item.familyId)?.name) ?? itemName(catalogue, itemId);
@@ -31,11 +35,12 @@ export const LineRow = memo(function LineRow({ line, catalogue, now, onOpen }: L
   return (
     <Touchable
       testID="trade-line"
-      className="flex-row gap-2 border-b border-line/60 py-2.5"
-      onPress={() => onOpen({ kind: 'line', side, itemId })}
+      // Large text takes the column's whole width, beneath the tile.
+      className={cn('gap-2 border-b border-line/60 py-2.5', beside && 'flex-row flex-wrap')}
+      onPress={() => onOpen({ kind: 'line', line })}
     >
       <ItemTile name={name} imageUrl={item?.imageUrl} size={32} />
-      <View className="flex-1 gap-0.5">
+      <View className={cn('gap-0.5', beside && 'shrink grow basis-[5.5rem]')}>
         {detail ? (
           <Text variant="caption" tone="muted">
             {detail}

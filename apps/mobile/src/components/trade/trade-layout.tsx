@@ -8,6 +8,10 @@ import { AdBanner } from './ad-banner';
 /** At the largest text sizes the verdict still leaves the sides room to scroll. */
 const VERDICT_SHARE = 0.4;
 const FOOT = 16;
+const RIGID = { flexGrow: 0, flexShrink: 0 };
+
+/** The verdict's column on a wide screen, with its gutters. */
+export const VERDICT_WIDTH = 432;
 
 type TradeLayoutProps = Record<'verdict' | 'details' | 'sides' | 'actions', ReactNode>;
 
@@ -23,7 +27,7 @@ export function TradeLayout({ verdict, details, sides, actions }: TradeLayoutPro
     <>
       {wide ? (
         <View className="flex-1 flex-row gap-4">
-          <ScrollView className="w-108 shrink-0 grow-0" contentContainerStyle={foot}>
+          <ScrollView style={[RIGID, { width: VERDICT_WIDTH }]} contentContainerStyle={foot}>
             <View className="gap-3 px-4">
               {verdict}
               {details}
@@ -38,13 +42,12 @@ export function TradeLayout({ verdict, details, sides, actions }: TradeLayoutPro
         <>
           <ScrollView
             alwaysBounceVertical={false}
-            className="shrink-0 grow-0"
-            style={{ maxHeight: height * VERDICT_SHARE }}
+            style={[RIGID, { maxHeight: height * VERDICT_SHARE }]}
           >
-            <View className="px-4">{verdict}</View>
+            <View className="px-4 pb-2">{verdict}</View>
           </ScrollView>
           <ScrollView className="flex-1" contentContainerStyle={foot}>
-            <View className="gap-3 px-4 pt-3">
+            <View className="gap-3 px-4 pt-1">
               {details}
               {sides}
               {actions}

@@ -13,15 +13,15 @@ import { Sheet } from '@/components/ui/sheet';
 import { toast } from '@/components/ui/toast';
 import { useTrade } from '@/hooks/use-trade';
 import { EvenUpChoices } from './even-up-choices';
-import { LineEditor } from './line-editor';
+import { LineEditor, type LineEdit } from './line-editor';
 import { ShareOptions } from './share-options';
 import { VerdictReasons } from './verdict-reasons';
 import { itemName, SIDE_NAMES } from './words';
 
 export type OpenSheet =
   | { kind: 'picker'; side: TradeSide }
-  | { kind: 'line'; side: TradeSide; itemId: string }
-  | { kind: 'text' | 'even-up' | 'why' | 'share'; side?: undefined };
+  | ({ kind: 'line' } & LineEdit)
+  | { kind: 'text' | 'even-up' | 'why' | 'share' };
 
 interface TradeSheetsProps {
   sheet: OpenSheet | null;
@@ -36,9 +36,9 @@ export function TradeSheets({ sheet, onChange, judgement, catalogue, now }: Trad
   const { lines, edit, replace } = useTrade(catalogue.game.id);
   const onClose = () => onChange(null);
   const shown = (kind: OpenSheet['kind']) => ({ open: sheet?.kind === kind, onClose });
-  const side = sheet?.side ?? 'give';
+  const side = sheet?.kind === 'picker' ? sheet.side : 'give';
   const onSide = linesOn(lines, side);
-  const line = sheet?.kind === 'line' && onSide.find(({ itemId }) => itemId === sheet.itemId);
+  const editing = sheet?.kind === 'line' && sheet;
   const judged = judgement && { judgement, catalogue, now };
 
   function fill(typed: TradeLine[]) {
@@ -59,17 +59,13 @@ export function TradeSheets({ sheet, onChange, judgement, catalogue, now }: Trad
         }
       />
       <TradeTextSheet {...shown('text')} catalogue={catalogue} onFill={fill} />
-      <Sheet
-        open={Boolean(line)}
-        onClose={onClose}
-        title={line ? itemName(catalogue, line.itemId) : ''}
-      >
-        {line && (
+      <Sheet {...shown('line')} title={editing ? itemName(catalogue, editing.line.itemId) : ''}>
+        {editing && (
           <LineEditor
-            line={line}
+            edit={editing}
             catalogue={catalogue}
             now={now}
-            onItemChanged={(itemId) => onChange({ kind: 'line', side, itemId })}
+            onEdit={(next) => onChange({ kind: 'line', ...next })}
             onDone={onClose}
           />
         )}

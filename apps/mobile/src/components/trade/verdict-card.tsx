@@ -9,11 +9,12 @@ import { Wash } from '@/components/ui/wash';
 import { useFormat } from '@/hooks/use-format';
 import { cn } from '@/lib/cn';
 import { MarginBar } from './margin-bar';
+import { VERDICT_WIDTH } from './trade-layout';
 import { VerdictFigures } from './verdict-figures';
 import { VERDICT_TONES } from './words';
 
 const SHORT_SCREEN = 700;
-const WIDEST_CARD = 432;
+
 const GUTTERS = 66;
 /** A letter of the mono face, as a share of its size. */
 const LETTER_WIDTH = 0.6;
@@ -51,7 +52,7 @@ export function VerdictCard({ judgement, catalogue, now }: VerdictCardProps) {
   }
 
   const { verdict, pricesAt } = judgement;
-  const room = Math.min(width, WIDEST_CARD) - GUTTERS;
+  const room = Math.min(width, VERDICT_WIDTH) - GUTTERS;
   const lineHeight = short ? 44 : 72;
   const fontSize = Math.min(lineHeight, room / (verdict.length * LETTER_WIDTH));
   return (

@@ -1,4 +1,9 @@
-import { figuresText, type Catalogue, type Judgement } from '@evenhand/contracts';
+import {
+  figuresText,
+  type Catalogue,
+  type Judgement,
+  type TradeFigures,
+} from '@evenhand/contracts';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
@@ -44,16 +49,13 @@ export function VerdictFigures({ judgement, catalogue }: VerdictFiguresProps) {
   );
 }
 
+const distinctCases = ({ worst, best }: TradeFigures) =>
+  worst.give.eq(best.give) && worst.get.eq(best.get) ? [worst] : [worst, best];
+
 function Outcomes({ judgement, catalogue }: VerdictFiguresProps) {
   const { figures, marginPct, withoutPrice } = judgement;
-  const { worst, best } = figures ?? {};
-  const marks =
-    !worst || !best
-      ? []
-      : worst.verdict === best.verdict && worst.diff.eq(best.diff)
-        ? [worst]
-        : [worst, best];
-  const labels = marks.length > 1 ? ['At worst', 'At best'] : ['It was'];
+  const marks = figures ? distinctCases(figures) : [];
+  const labels = marks.length > 1 ? ['At worst', 'At best'] : ['This trade'];
   return (
     <>
       {withoutPrice.length > 0 && (
