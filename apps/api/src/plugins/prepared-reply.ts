@@ -15,9 +15,10 @@ export interface PreparedReply extends Record<Encoding, Buffer> {
   tag: string;
 }
 
-export async function prepareReply(body: unknown): Promise<PreparedReply> {
+/** `lasting` is for a reply that is sent often enough to repay the slowest compression. */
+export async function prepareReply(body: unknown, lasting: boolean): Promise<PreparedReply> {
   const identity = Buffer.from(JSON.stringify(body));
-  const quality = identity.length > BEST_BROTLI_BYTES ? 6 : 11;
+  const quality = lasting && identity.length <= BEST_BROTLI_BYTES ? 11 : 5;
   const [br, gzipped] = await Promise.all([
     promisify(brotliCompress)(identity, { params: { [constants.BROTLI_PARAM_QUALITY]: quality } }),
     promisify(gzip)(identity, { level: 9 }),

@@ -36,7 +36,7 @@ export async function createReplyCache(ctx: Context) {
       pending: build()
         .then(async ({ body, validUntil = Infinity }) => {
           entry.validUntil = Math.min(entry.validUntil, validUntil);
-          return (entry.reply = await prepareReply(body));
+          return (entry.reply = await prepareReply(body, tag.startsWith('game:')));
         })
         .catch((error: unknown) => {
           if (entries.get(tag) === entry) entries.delete(tag);
