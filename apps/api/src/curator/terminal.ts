@@ -1,4 +1,4 @@
-import Table from 'cli-table3';
+import { markdownTable } from 'markdown-table';
 
 // Control and direction characters, with which a list's text could rewrite the terminal.
 const UNSAFE = /(?!\n)[\p{Cc}\p{Bidi_Control}]/gu;
@@ -11,7 +11,6 @@ export type Cell = string | number | null | undefined;
 
 export function table(head: string[], rows: Cell[][]): string {
   if (rows.length === 0) return 'Nothing to show.';
-  const grid = new Table({ head, style: { head: [], border: [], compact: true } });
-  for (const row of rows) grid.push(row.map((cell) => inert(String(cell ?? '—'))));
-  return grid.toString();
+  const text = (cell: Cell) => inert(String(cell ?? '—')).replaceAll('\n', '; ');
+  return markdownTable([head, ...rows.map((row) => row.map(text))]);
 }
