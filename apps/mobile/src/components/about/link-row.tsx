@@ -3,6 +3,7 @@ import { ArrowUpRightIcon } from 'phosphor-react-native/src/icons/ArrowUpRight';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { toast } from '@/components/ui/toast';
+import { onKeys } from '@/lib/keys';
 
 interface LinkRowProps {
   title: string;
@@ -21,6 +22,7 @@ export function LinkRow({ address, ...words }: LinkRowProps) {
       role="link"
       trailing={<Icon icon={ArrowUpRightIcon} size={16} tone="faded" />}
       onPress={open}
+      {...onKeys({ Enter: open })}
     />
   );
 }

@@ -17,6 +17,7 @@ export function AlertTiming() {
       <ControlRow title="Daily cap" detail="Most alerts in a day">
         <Stepper
           label="Daily cap"
+          className="min-w-38.5"
           value={settings.dailyCap}
           min={1}
           max={MAX_DAILY_CAP}

@@ -15,7 +15,7 @@ export function TimeField({ label, value, onChange }: TimeFieldProps) {
         if (target.value) onChange(target.value);
       }}
       onBlur={() => setTyped(null)}
-      className="min-h-11 max-w-full rounded-control border border-line bg-transparent px-2 font-mono-strong text-sm text-ink outline-ink focus-within:outline-2"
+      className="min-h-11 max-w-full rounded-control border border-line bg-transparent px-2 font-mono-strong text-sm text-ink outline-ink focus-within:outline-2 dark:scheme-dark"
     />
   );
 }

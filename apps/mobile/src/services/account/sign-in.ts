@@ -34,8 +34,8 @@ export function createSignIn(vault: Vault, exchange: (request: SessionRequest) =
   async function start(attempt: SignInAttempt, openBrowser: () => Promise<CallbackParams | null>) {
     progress.setState({ problem: null });
     try {
-      // Nothing is awaited first, or a browser would take the window for an unasked pop-up.
-      const [, params] = await Promise.all([vault.saveAttempt(attempt), openBrowser()]);
+      // The window opens first, within the tap, or a browser would block it as a pop-up.
+      const [params] = await Promise.all([openBrowser(), vault.saveAttempt(attempt)]);
       if (params) await finish(params);
     } catch {
       progress.setState({
