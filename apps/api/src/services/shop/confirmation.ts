@@ -24,9 +24,11 @@ export function takeReading(
   { stock, observedAt }: Pick<Reading, 'stock' | 'observedAt'>,
   fingerprint: Fingerprint,
 ): { reading: Reading; isNews: boolean } {
-  const earlierStock = last ? stockBefore(shop, last, observedAt) : [];
-  const old = [earlierStock, stockBefore(shop, shop, observedAt)];
-  const isNews = !old.map(fingerprint).includes(fingerprint(stock));
+  const confirmed = stockBefore(shop, shop, observedAt);
+  // A new feed may be frozen already, so it has to change once. A new shop has no better source.
+  const unproven = confirmed.length > 0 ? stock : [];
+  const earlierStock = last ? stockBefore(shop, last, observedAt) : unproven;
+  const isNews = ![earlierStock, confirmed].map(fingerprint).includes(fingerprint(stock));
   const standing = last && inSameRotation(shop, last.observedAt, observedAt) ? last.vote : null;
   return { reading: { stock, observedAt, earlierStock, vote: isNews ? stock : standing }, isNews };
 }

@@ -25,7 +25,7 @@ import { gameShops, pickShop } from './shops';
 import { addWares, loadWares } from './wares';
 
 /**
- * `stale`: it shows an earlier rotation's stock. `overruled`: the curator or other feeds say
+ * `stale`: it may show an earlier rotation's stock. `overruled`: the curator or other feeds say
  * otherwise. `late`: it is dated before what is already known.
  */
 type Outcome = 'confirmed' | 'stale' | 'overruled' | 'late';
