@@ -38,7 +38,7 @@ test('acceptance 8: an answer given offline is queued, and sent after reconnecti
   await context.setOffline(true);
   await page.getByRole('button', { name: 'Copy' }).click();
   await question(page).getByRole('button', { name: 'Yes' }).click();
-  await expect(page.getByTestId('code-card')).toContainText(/1 worked.*not sent yet/);
+  await expect(page.getByTestId('code-card')).toContainText(/not sent yet.*1 worked/);
   await expect(page.getByText('Offline — data from')).toBeVisible();
   expect((await onServer()).worksCount).toBe(0);
 
@@ -63,7 +63,7 @@ test('the question survives a restart, and an answer whose replies are lost coun
   await expect.poll(onServer).toMatchObject({ worksCount: 1 });
 
   await page.goto('/codes');
-  await expect(page.getByTestId('code-card')).toContainText(/1 worked.*not sent yet/);
+  await expect(page.getByTestId('code-card')).toContainText(/not sent yet.*1 worked/);
   await page.goto('about:blank');
   await page.unrouteAll();
   await page.goto('/codes');

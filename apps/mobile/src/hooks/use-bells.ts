@@ -1,3 +1,4 @@
+import { alertsOf } from '@/services/alerts/alerts';
 import { belledItemId, setBell } from '@/services/bells/bells';
 import { useAlertPermission } from './use-alert-permission';
 import { useCatalogue } from './use-game-data';
@@ -17,11 +18,12 @@ export function useBells(gameId: string) {
       .map((bell) => belledItemId(bell, catalogue)),
   );
 
-  /** Resolves to whether it was saved. A bell is kept even if notifications are then refused. */
-  async function set(itemId: string, on: boolean): Promise<boolean> {
-    const saved = await setBell(runtime, catalogue, itemId, on);
-    if (saved && on) void ask();
-    return saved;
+  /** A bell is kept even if notifications are then refused, which makes it `silent`. */
+  async function set(itemId: string, on: boolean): Promise<'on' | 'silent' | 'off' | 'unsaved'> {
+    if (!(await setBell(runtime, catalogue, itemId, on))) return 'unsaved';
+    if (!on) return 'off';
+    await ask();
+    return alertsOf(runtime).permission.get() === 'denied' ? 'silent' : 'on';
   }
 
   return { itemIds, set };

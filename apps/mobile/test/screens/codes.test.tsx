@@ -32,7 +32,7 @@ test('cards give the code, its reward, dates and counts, newest first and the ex
 
   const [first, second, third] = await screen.findAllByTestId('code-card');
   expect(first).toHaveTextContent(
-    /FREEPETS.*2 pet eggs.*3 worked.*Last worked 1 h ago.*1 failed.*First seen 5 h ago/,
+    /FREEPETS.*2 pet eggs.*3 worked.*1 failed.*Last worked 1 h ago.*First seen 5 h ago/,
   );
   expect(second).toHaveTextContent(/OLD.*First seen 9 days ago/);
   expect(third).toHaveTextContent(/GONE.*Likely expired/);
@@ -72,7 +72,7 @@ test('an answer whose reply never comes shows at once, and counts once through t
   const first = await renderApp('/codes', { backend: hanging });
   await copy();
   await press('Yes');
-  expect(screen.getByTestId('code-card')).toHaveTextContent(/4 worked.*just now.*not sent yet/);
+  expect(screen.getByTestId('code-card')).toHaveTextContent(/not sent yet.*4 worked.*just now/);
   await act(() => first.runtime.queryClient.refetchQueries());
   first.unmount();
 

@@ -117,6 +117,7 @@ test('a bell asks for permission, is kept after a refusal, and leaves a tombston
   await press(bell('Giant Panda'));
   expect(bell('Giant Panda')).toBeChecked();
   expect(screen.getByText('Notifications off in system settings')).toBeOnTheScreen();
+  expect(screen.getByText(/^Bell set, but it can't ring/)).toBeOnTheScreen();
 
   await press(bell('Giant Panda'));
   expect(bell('Giant Panda')).not.toBeChecked();

@@ -10,13 +10,13 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Note } from '@/components/ui/note';
 import { Text } from '@/components/ui/text';
-import type { Tone } from '@/components/ui/text.variants';
 import { toast } from '@/components/ui/toast';
 import { useFormat } from '@/hooks/use-format';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useUserData } from '@/hooks/use-user-data';
 import { cn } from '@/lib/cn';
 import { askAbout, withOwnAnswer } from '@/services/codes/answers';
+import type { CodeAnswer } from '@/services/storage/schema';
 
 interface CodeCardProps {
   code: Code;
@@ -27,10 +27,7 @@ interface CodeCardProps {
 export const CodeCard = memo(function CodeCard({ code: listed, now, picked }: CodeCardProps) {
   const runtime = useRuntime();
   const answer = useUserData(({ codeAnswers }) => codeAnswers[listed.id]);
-  const { code, reward, status, firstSeenAt, lastWorkedAt, worksCount, failsCount } = withOwnAnswer(
-    listed,
-    answer,
-  );
+  const { code, reward, status } = listed;
   const active = status === 'active';
 
   async function copy() {
@@ -61,21 +58,9 @@ export const CodeCard = memo(function CodeCard({ code: listed, now, picked }: Co
           {!active && <Badge label="Likely expired" className="self-center" />}
         </View>
         <Text tone={active && reward ? 'ink' : 'muted'}>{reward || 'Reward not known'}</Text>
+        {answer && <OwnAnswer {...answer} />}
       </View>
-      <View className="gap-1 border-t border-line/60 pt-3">
-        <Tally count={worksCount} label="worked" tone="gain">
-          {lastWorkedAt ? `Last worked ${formatAge(lastWorkedAt, now)}` : 'Not confirmed yet'}
-        </Tally>
-        <Tally count={failsCount} label="failed" tone="loss">
-          {`First seen ${formatAge(firstSeenAt, now)}`}
-        </Tally>
-      </View>
-      {answer && (
-        <Note
-          icon={answer.worked ? CheckIcon : XIcon}
-          text={`You said it ${answer.worked ? 'worked' : 'failed'}${answer.synced ? '' : ' · not sent yet'}`}
-        />
-      )}
+      <TrackRecord code={withOwnAnswer(listed, answer)} now={now} />
       <Button
         label="Copy"
         aria-label={`Copy ${code}`}
@@ -87,24 +72,32 @@ export const CodeCard = memo(function CodeCard({ code: listed, now, picked }: Co
   );
 });
 
-interface TallyProps {
-  count: number;
-  label: string;
-  tone: Tone;
-  /** The date that stands beside it. */
-  children: string;
+function OwnAnswer({ worked, synced }: CodeAnswer) {
+  const text = `You said it ${worked ? 'worked' : 'failed'}${synced ? '' : ' · not sent yet'}`;
+  return <Note icon={worked ? CheckIcon : XIcon} text={text} className="mt-1" />;
 }
 
-function Tally({ count, label, tone, children }: TallyProps) {
+function TrackRecord({ code, now }: Omit<CodeCardProps, 'picked'>) {
   const format = useFormat();
+  const { worksCount, failsCount, lastWorkedAt, firstSeenAt } = code;
   return (
-    <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-      <Text variant="small" mono tone={count > 0 ? tone : 'muted'}>
-        {`${format.short(count)} ${label}`}
-      </Text>
-      <Text variant="small" tone="muted">
-        {children}
-      </Text>
+    <View className="gap-1 border-t border-line/60 pt-3">
+      <View className="flex-row flex-wrap gap-x-4">
+        <Text variant="small" mono tone={worksCount > 0 ? 'gain' : 'muted'}>
+          {`${format.short(worksCount)} worked`}
+        </Text>
+        <Text variant="small" mono tone={failsCount > 0 ? 'loss' : 'muted'}>
+          {`${format.short(failsCount)} failed`}
+        </Text>
+      </View>
+      <View className="flex-row flex-wrap justify-between gap-x-2">
+        <Text variant="caption" tone="muted">
+          {lastWorkedAt ? `Last worked ${formatAge(lastWorkedAt, now)}` : 'Not confirmed yet'}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {`First seen ${formatAge(firstSeenAt, now)}`}
+        </Text>
+      </View>
     </View>
   );
 }

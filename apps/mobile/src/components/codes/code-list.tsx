@@ -49,7 +49,7 @@ export function CodeList({ game, codes, pickedId, refetch }: CodeListProps) {
       data={rows}
       getItemType={(row) => typeof row}
       ListHeaderComponent={
-        game?.redeemHint ? <Note text={game.redeemHint} className="px-4" /> : null
+        game?.redeemHint ? <Note text={game.redeemHint} className="px-4 pb-2" /> : null
       }
       ListFooterComponent={<ListCredits gameId={game?.id} kind="codes" title="Codes from" />}
       renderItem={({ item: row, index }) =>

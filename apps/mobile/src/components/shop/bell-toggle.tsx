@@ -14,8 +14,11 @@ interface BellProps {
 export function bellControl({ itemId, name, bells }: BellProps) {
   const on = bells.itemIds.includes(itemId);
   async function onPress() {
-    const saved = await bells.set(itemId, !on);
-    if (saved && !on) toast(`Bell set. It rings when ${name} is in stock and about to leave.`);
+    const result = await bells.set(itemId, !on);
+    if (result === 'on') toast(`Bell set. It rings when ${name} is in stock and about to leave.`);
+    // The note that says so may be scrolled out of view.
+    if (result === 'silent')
+      toast("Bell set, but it can't ring until you allow notifications.", { problem: true });
   }
   return {
     role: 'switch',

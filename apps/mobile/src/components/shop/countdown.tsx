@@ -1,4 +1,4 @@
-import { isRotating, MINUTE, SECOND, type ShopState } from '@evenhand/contracts';
+import { DAY, isRotating, MINUTE, SECOND, type ShopState } from '@evenhand/contracts';
 import { useIsFocused } from 'expo-router';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
@@ -43,7 +43,7 @@ function Dial({ shop, step }: { shop: ShopState; step: number }) {
         </Text>
         {left > 0 && (
           <Text variant="small" tone="muted">
-            {`Next: ${format.moment(nextRotationAt, now)}`}
+            {`Next: ${(left < DAY ? format.time : format.dateTime)(nextRotationAt)}`}
           </Text>
         )}
       </View>

@@ -2,36 +2,34 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 import { ItemTile } from '@/components/price/item-tile';
 import { Price } from '@/components/price/price';
+import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { useFormat } from '@/hooks/use-format';
 import { BellToggle } from './bell-toggle';
 import type { Stocked } from './rows';
-import { shopPrice, type WareProps } from './ware-props';
+import { ShopPrice } from './shop-price';
+import type { WareProps } from './ware-props';
 
 export function StockCard({ ware, catalogue, currency, bells, now }: WareProps<Stocked>) {
-  const format = useFormat();
   const { itemId, name, price } = ware;
   const item = itemId ? catalogue?.item(itemId) : undefined;
+  const value = item && catalogue?.value(item.id, now);
 
   const content = (
     <View className="grow gap-3 p-3">
       <ItemTile name={name} imageUrl={item?.imageUrl} size={48} />
       <View className="grow gap-0.5">
         <Text bold>{name}</Text>
-        {price !== null && (
-          <Text variant="caption" mono tone="muted">
-            {shopPrice(price, currency, format)}
-          </Text>
-        )}
+        {price !== null && <ShopPrice price={price} currency={currency} />}
+        {value?.disputed && <Badge label="Disputed value" tone="loss" className="mt-1" />}
       </View>
-      <View className="gap-0.5 border-t border-line/60 pt-2">
+      <View className="min-h-17 gap-0.5 border-t border-line/60 pt-2">
         <Text variant="label" tone="muted">
           Trade value
         </Text>
-        {item && catalogue ? (
-          <Price value={catalogue.value(item.id, now)} now={now} className="items-start" />
+        {value ? (
+          <Price value={value} now={now} className="items-start" />
         ) : (
           <Text variant="small" tone="muted">
             {itemId ? 'Not loaded' : 'Not known'}

@@ -1,6 +1,5 @@
 import type { Catalogue } from '@evenhand/contracts';
 import type { Bells } from '@/hooks/use-bells';
-import type { Format } from '@/lib/format';
 
 export interface WareProps<Shown> {
   ware: Shown;
@@ -10,7 +9,3 @@ export interface WareProps<Shown> {
   bells: Bells;
   now: number;
 }
-
-/** "5,000 Coins": what the shop charges, which is not the trade value. */
-export const shopPrice = (price: number, currency: string | null, format: Format): string =>
-  `${format.short(price)} ${currency ?? 'in the shop'}`;
