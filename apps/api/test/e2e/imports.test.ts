@@ -176,3 +176,10 @@ describe('undo', () => {
     ]);
   });
 });
+
+test('a defined list takes a spreadsheet only when told that it is one', async () => {
+  game.id = 'murder-mystery-2';
+  await expect(game.sheet('mm2values', 'name,value\nSeer,3')).rejects.toThrow('Cannot read');
+  await game.sheet('mm2values', 'name,value\nSeer,3', '--sheet');
+  expect(await game.consensus('seer')).toBe(3);
+});

@@ -26,15 +26,16 @@ export function addImportCommands(program: Command, session: CuratorSession): vo
 }
 
 function addFileImport(program: Command, session: CuratorSession): void {
-  type Options = { game: string; source: string; measuredAt?: number; dryRun?: boolean };
+  type Options = { game: string; source: string; measuredAt?: number; dryRun?: true; sheet?: true };
   program
     .command('import <file>')
     .description('import a list, or a spreadsheet of values')
     .requiredOption('--game <id>', 'the game')
     .requiredOption('--source <id>', 'the list; a new id adds one')
     .option('--measured-at <time>', 'the date of rows that have none (default: now)', timeOption)
+    .option('--sheet', "the file is a spreadsheet, not in the list's own format")
     .option('--dry-run', 'report what it would do, and change nothing')
-    .action(async (file: string, { game, source, measuredAt, dryRun }: Options) => {
+    .action(async (file: string, { game, source, measuredAt, dryRun, sheet }: Options) => {
       const text = await readInputFile(file);
       const ctx = await session.context();
       if (text.length > LARGE_FILE) session.progress(`Importing ${file}…`);
@@ -43,6 +44,7 @@ function addFileImport(program: Command, session: CuratorSession): void {
         sourceId: source,
         measuredAt: measuredAt ?? ctx.now(),
         dryRun,
+        sheet,
       });
       const report =
         'status' in summary
