@@ -5,7 +5,7 @@ import type { FindCatalogue } from './csv-export';
 import { type ImportMatch, matchId, matchName, skipped } from './csv-match';
 import { entryKey, type EntryKind, InventoryEntry, MAX_ENTRY_QUANTITY } from './schemas';
 
-export const MAX_IMPORT_ROWS = 20_000;
+const MAX_IMPORT_ROWS = 20_000;
 export const MAX_IMPORT_MEGABYTES = 5;
 
 /** Past this the file is for something else, and each miss costs a search. */
@@ -79,7 +79,13 @@ function matchRow(
   { catalogue, findCatalogue, now }: ImportContext,
 ): ImportMatch {
   const itemId = ItemId.safeParse(cells.id.toLowerCase()).data;
-  if (itemId) return matchId(findCatalogue(splitItemId(itemId).gameId), itemId, cells, now);
+  if (itemId) {
+    const { gameId } = splitItemId(itemId);
+    const known = findCatalogue(gameId);
+    // A sheet's own ids, such as pet_1, can look like ours.
+    if (known || foldName(cells.game) === foldName(gameId))
+      return matchId(known, itemId, cells, now);
+  }
 
   const { id, name } = catalogue.game;
   const isCurrent = ['', foldName(id), foldName(name)].includes(foldName(cells.game));

@@ -42,6 +42,7 @@ describe('an export', () => {
 describe('an import', () => {
   test.each([
     'name,quantity\nGolden Dragon,1200\nGiant Panda,1\n',
+    'id,name,quantity\npet_1,Golden Dragon,1200\n2,Giant Panda,1\n',
     '\ufeffMy pets\r\n\r\nNAME;Form;Qty\r\ndragon;golden;1200\r\n;;\r\nBIGBOI;;\r\n',
     'Amount\tName\nx1200\tg dragon\n1.0\t giant  panda \n',
     'name,count,game\nGolden Dragon,"1,000",Pets\nbigboi,1,\nDragon Golden,200,pets\n',

@@ -7,6 +7,8 @@ const INDEX_KEY = 'evenhand/cache';
 
 /** With the largest inventory, this fits both Android's 6 MB and a browser's 5 MiB. */
 export const CACHE_BUDGET_CHARS = 2_000_000;
+/** The history of a huge inventory must leave room for its game's catalogue. */
+const LARGEST_SHELF_CHARS = 1_400_000;
 
 /** Least recently written first. */
 const Index = z.array(z.object({ name: z.string(), pages: z.array(z.string()), size: z.number() }));
@@ -52,7 +54,7 @@ export function createShelves(device: Device, currentGameId: () => string | null
   }
 
   async function put(name: string, text: string) {
-    let index: Index | null = text.length > CACHE_BUDGET_CHARS ? null : await readIndex();
+    let index: Index | null = text.length > LARGEST_SHELF_CHARS ? null : await readIndex();
     while (index && !(await tryPut(index, name, text))) {
       index = evictOne(index, name);
       if (index) await writeIndex(index);
