@@ -1,7 +1,7 @@
 import { MAX_QUERY_LENGTH, type Catalogue, type Item } from '@evenhand/contracts';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
-import { View, type TextInput } from 'react-native';
+import { Platform, View, type TextInput } from 'react-native';
 import { TabList } from '@/components/shell/tab-screen';
 import { SearchField } from '@/components/ui/search-field';
 import { SheetList } from '@/components/ui/sheet';
@@ -81,7 +81,7 @@ export function ItemFinder(props: ItemFinderProps) {
       <Rows
         ref={list}
         data={rows}
-        getItemType={typeOfRow}
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         ListEmptyComponent={<NoItems query={query.trim()} shelf={shelf} />}
         renderItem={({ item: row, index }) =>
           isFamilyRow(row) ? (
@@ -102,5 +102,3 @@ export function ItemFinder(props: ItemFinderProps) {
     </View>
   );
 }
-
-const typeOfRow = (row: Row) => (isFamilyRow(row) ? 'family' : 'label');

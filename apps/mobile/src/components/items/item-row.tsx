@@ -66,7 +66,7 @@ function AddedTile({ count }: { count: number }) {
   return (
     <View className="size-10 items-center justify-center rounded-control bg-action">
       <Text
-        variant={count > 99 ? 'caption' : 'small'}
+        className={count > 99 ? 'text-[12px]' : 'text-[14px]'}
         mono
         bold
         tone="on-action"

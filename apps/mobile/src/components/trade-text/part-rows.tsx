@@ -8,7 +8,6 @@ import {
 } from '@evenhand/contracts';
 import { View } from 'react-native';
 import { ItemTile } from '@/components/price/item-tile';
-import { Price } from '@/components/price/price';
 import { Chip } from '@/components/ui/chip';
 import { ListRow } from '@/components/ui/list-row';
 import { Note } from '@/components/ui/note';
@@ -20,19 +19,22 @@ const counted = (item: Item, quantity: number) =>
 interface MatchedRowProps {
   part: ItemPart;
   catalogue: Catalogue;
-  now: number;
 }
 
-export function MatchedRow({ part, catalogue, now }: MatchedRowProps) {
+export function MatchedRow({ part, catalogue }: MatchedRowProps) {
   const { item, quantity, text, corrected } = part;
   const { name, imageUrl } = catalogue.family(item.familyId) ?? item;
   return (
     <ListRow
       testID="matched-part"
-      title={counted(item, quantity)}
+      title={qualifiedName(item)}
+      trailing={
+        <Text mono bold>
+          ×{quantity}
+        </Text>
+      }
       detail={corrected ? `“${text}”, read as a typo` : `“${text}”`}
       leading={<ItemTile name={name} imageUrl={imageUrl} />}
-      trailing={<Price value={catalogue.value(item.id, now)} now={now} className="max-w-[45%]" />}
     />
   );
 }

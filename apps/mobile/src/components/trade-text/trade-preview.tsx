@@ -12,12 +12,11 @@ interface TradePreviewProps {
   /** The text as it was read, and the same with the user's answers. Their parts run in parallel. */
   read: TradeText;
   answered: TradeText;
-  now: number;
   onAnswer: (at: number, item: Item) => void;
 }
 
 /** What each part of the text was taken for. What was not understood comes first. */
-export function TradePreview({ catalogue, read, answered, now, onAnswer }: TradePreviewProps) {
+export function TradePreview({ catalogue, read, answered, onAnswer }: TradePreviewProps) {
   const placesUnder = (side: string | null) =>
     answered.parts.flatMap((part, at) =>
       (part.kind === 'unread' ? null : part.side) === side ? at : [],
@@ -37,13 +36,13 @@ export function TradePreview({ catalogue, read, answered, now, onAnswer }: Trade
       );
     }
     if (!matched) return null;
-    return <MatchedRow part={matched} catalogue={catalogue} now={now} />;
+    return <MatchedRow part={matched} catalogue={catalogue} />;
   }
 
   return (
     <SheetList
       data={[...group('Left out', placesUnder(null)), ...sides.flat()]}
-      getItemType={(row) => typeof row}
+      tabIndex={0}
       renderItem={({ item: row }) =>
         typeof row === 'string' ? <SectionLabel className="pt-4">{row}</SectionLabel> : partRow(row)
       }

@@ -43,7 +43,7 @@ export function TradeTextField({ initialText, onChange, onSubmit }: TradeTextFie
         value={text}
         onChangeText={change}
         onSubmitEditing={onSubmit}
-        className="max-h-32"
+        className="max-h-32 web:resize-none"
       />
       {text === '' && (
         <Button

@@ -1,10 +1,4 @@
-import {
-  answerChoices,
-  parseTradeText,
-  type Catalogue,
-  type Item,
-  type TradeLine,
-} from '@evenhand/contracts';
+import { answerChoices, parseTradeText, type Catalogue, type TradeLine } from '@evenhand/contracts';
 import { useMemo, useState } from 'react';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
@@ -56,8 +50,7 @@ export function TradeTextSheet({ open, onClose, catalogue, onFill }: TradeTextSh
         catalogue={catalogue}
         read={read}
         answered={trade}
-        now={now}
-        onAnswer={(at, item: Item) => setAnswers({ ...answers, [at]: item.id })}
+        onAnswer={(at, item) => setAnswers({ ...answers, [at]: item.id })}
       />
     </Sheet>
   );

@@ -11,19 +11,20 @@ const TIPS = [
 ];
 
 export function TradeTextTips({ axes }: { axes: readonly FormAxis[] }) {
-  const options = axes.flatMap((axis) => axis.options.slice(1).at(-1) ?? []);
-  const shorthand =
-    options.every(({ short }) => short) && options.map(({ short }) => short).join('');
-  const formTip = [shorthand || '', `Stands for ${options.map(({ label }) => label).join(' ')}`];
+  const options = axes
+    .slice(0, 2)
+    .flatMap((axis) => axis.options.filter(({ short }) => short).slice(-1));
+  const shorthand = options.map(({ short }) => short).join('');
+  const formTip = [shorthand, `Stands for ${options.map(({ label }) => label).join(' ')}`];
   return (
     <View>
       <SectionLabel className="pt-4">Write it as in chat</SectionLabel>
       {(shorthand ? [...TIPS, formTip] : TIPS).map(([words, meaning]) => (
-        <View key={words} className="flex-row gap-3 px-4 py-1.5">
+        <View key={words} className="flex-row flex-wrap gap-x-3 px-4 py-1.5">
           <Text variant="small" mono bold className="w-[5.5rem]">
             {words}
           </Text>
-          <Text variant="small" tone="muted" className="flex-1">
+          <Text variant="small" tone="muted" className="shrink">
             {meaning}
           </Text>
         </View>
