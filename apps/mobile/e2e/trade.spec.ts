@@ -1,3 +1,4 @@
+import { DAY, toInstant } from '@evenhand/contracts';
 import { expect, expectAccessible, openApp, test } from './support/fixtures';
 import { expectVerdict, linesOf, pick, tap, verdictOf } from './support/trade';
 
@@ -127,8 +128,32 @@ test('the ad never covers or moves the verdict on a small, full screen', async (
   expect(edges).toEqual(edges.toSorted((a, b) => a - b));
   await expect(page.getByRole('button', { name: 'Side is full', disabled: true })).toHaveCount(2);
 
+  await tap(page, 'Why?');
+  await expectAccessible(page);
+  await tap(page, 'Close');
+
   await tap(page, 'Report this ad');
   await expect(page.getByText('The ad was reported.')).toBeVisible();
   await ad.evaluate((banner) => (banner.parentElement.style.display = 'none'));
   expect(await verdictOf(page).boundingBox()).toEqual(placed);
+});
+
+test('a falling item and its demand are shown, and the verdict stands', async ({
+  page,
+  seedGame,
+}) => {
+  const weekAgo = toInstant(Date.now() - 7 * DAY);
+  const game = await seedGame({ north: [{ name: 'Owl', value: 125, measured_at: weekAgo }] });
+  await game.importList('north', [
+    { name: 'Owl', value: 100, demand: 'Low' },
+    { name: 'Fox', value: 100 },
+  ]);
+  await openApp(page, game);
+  await pick(page, 'You give', 'Fox');
+  await pick(page, 'You get', 'Owl');
+  await expectVerdict(page, 'FAIR');
+  await expect(linesOf(page, 'You get')).toContainText('Falling: −20.0% in a week');
+  await tap(page, 'Why?');
+  await expect(page.getByRole('dialog')).toContainText('demand Low');
+  await expectAccessible(page);
 });

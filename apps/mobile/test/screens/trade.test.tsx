@@ -1,26 +1,36 @@
 import { tradeLinkParams } from '@evenhand/contracts';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Share, Text } from 'react-native';
 import { inventoryActions } from '@/services/inventory/actions';
 import { createStandInBackend, GAME, ITEMS } from '../stand-in';
 import { renderApp } from '../support/render-app';
 
+// Jest has no app manifest, which is where links get their scheme.
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { executionEnvironment: 'bare', expoConfig: require('../../app.json').expo },
+}));
+
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const verdict = () => screen.getByTestId('verdict');
 
-/** Opens a trade of one item for another, as a shared link does. */
-async function openTrade(give, get, options) {
+async function openLink(query) {
+  const app = await renderApp('/');
+  await screen.findByTestId('verdict');
+  await act(async () => router.push(`/trade?${query}`));
+  await screen.findByRole('button', { name: 'Why?' });
+  return app;
+}
+
+function openTrade(give, get) {
   const lines = Object.entries({ give, get }).map(([side, itemId]) => ({
     side,
     itemId,
     quantity: 1,
   }));
-  const app = await renderApp(
-    `/trade?${new URLSearchParams(tradeLinkParams(GAME.id, lines))}`,
-    options,
-  );
-  await screen.findByRole('button', { name: 'Why?' });
-  return app;
+  return openLink(new URLSearchParams(tradeLinkParams(GAME.id, lines)));
 }
 
 const mark = (runtime, kind, itemId, to) =>
@@ -77,8 +87,8 @@ test("a line's form and quantity change in place, and too many for the game is n
 });
 
 test("a line that passes through another's form leaves that one as it was", async () => {
-  await renderApp('/trade?game=pet-park&give=10.2x10-neon&get=1&n=3');
-  await press(/^Cave Dragon/);
+  await openLink('game=pet-park&give=10.2x10-neon&get=1&n=3');
+  fireEvent.press(screen.getAllByTestId('trade-line')[0]);
   fireEvent.press(screen.getByRole('radio', { name: 'Neon' }));
   fireEvent.press(screen.getByRole('radio', { name: 'Golden' }));
   await press('Done');

@@ -38,7 +38,9 @@ export function readLayout({ game, families, merged }: CatalogueWire) {
   function placeAt(position: number, formIndex: number): Place {
     const form = formsAt(position)[formIndex] ?? '';
     const id = makeItemId(familyIdAt(position), form);
-    return { id, form, position, row: firstRowAt(position) + formIndex };
+    const place = { id, form, position, row: firstRowAt(position) + formIndex };
+    found.set(id, place);
+    return place;
   }
 
   /** What `read` makes of an id, or failing that of the id that it was merged into. */
@@ -71,10 +73,6 @@ export function readLayout({ game, families, merged }: CatalogueWire) {
       return placeAt(position, row - firstRowAt(position)).id;
     },
     positionOf: (familyId: string) => follow(familyId, (position) => position),
-    placeOf(itemId: string): Place | undefined {
-      const place = found.get(itemId) ?? follow(itemId, placeOfForm);
-      if (place) found.set(itemId, place);
-      return place;
-    },
+    placeOf: (itemId: string) => found.get(itemId) ?? follow(itemId, placeOfForm),
   };
 }

@@ -9,6 +9,11 @@ const pooled = <T extends z.ZodType>(value: T) =>
   z.object({ values: z.array(value), cells: Cells });
 const Labels = pooled(z.string().nullable());
 
+/** Without a JIT, this checks thousands of names several times faster than `z.array` does. */
+const Names = z
+  .custom<string[]>((names) => Array.isArray(names) && names.every((n) => typeof n === 'string'))
+  .meta({ type: 'array', items: { type: 'string' } });
+
 /** One list's figures, a row per item: each family's forms in turn. */
 const ListColumns = ListCredit.extend({
   copyOf: Slug.nullable(),
@@ -30,7 +35,7 @@ export const CatalogueWire = z.object({
   version: z.literal(1),
   game: Game,
   families: z.object({
-    names: z.array(z.string()),
+    names: Names,
     /** How many family numbers were skipped before each one. */
     skipped: Cells,
     forms: pooled(z.array(z.string())),

@@ -8,7 +8,7 @@ import type { Span } from './priced-lines';
 export interface Tip {
   verdict: 'WIN' | 'LOSS';
   when: 'above' | 'below';
-  /** To four digits, or to the unit if that is finer. */
+  /** To four digits or to the unit, whichever is finer, and rounded so that the tip stays true. */
   price: Big;
 }
 
@@ -58,6 +58,7 @@ function tipsOf(doubt: Doubt, rest: Totals, marginPct: number): Tip[] {
     const ratio = new Big(verdict === 'WIN' ? marginPct : -marginPct).times(0.01).plus(1);
     const slope = new Big(doubt.get).minus(ratio.times(doubt.give));
     const price = ratio.times(rest.give).minus(rest.get).div(slope);
-    return { verdict, when, price: price.prec(Math.max(4, price.e + 1)) };
+    const rounding = when === 'above' ? Big.roundUp : Big.roundDown;
+    return { verdict, when, price: price.prec(Math.max(4, price.e + 1), rounding) };
   });
 }

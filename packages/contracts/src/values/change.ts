@@ -1,6 +1,5 @@
-import Big from 'big.js';
 import { startOfUtcDay } from '../core';
-import { median } from './exact';
+import { exactSum, median } from './exact';
 import type { Change } from './schemas';
 import type { Vote } from './vote';
 
@@ -27,7 +26,7 @@ export function changeSince<V extends Vote>(
 
 function changeBetween(from: number, to: number): Change {
   if (from === to) return { abs: 0, pct: 0, from };
-  const abs = new Big(to).minus(from).toNumber();
+  const abs = exactSum(to, -from);
   // Division's noise sits past the 14th digit, so a move of just 10% comes out as 10.
   const pct = from === 0 ? null : Number(((abs / from) * 100).toPrecision(14));
   return { abs, pct, from };

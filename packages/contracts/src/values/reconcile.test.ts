@@ -57,6 +57,21 @@ describe('the consensus', () => {
     );
   });
 
+  test('medians and changes are those of exact decimals, at any size', () => {
+    const figure = fc
+      .tuple(fc.oneof(fc.nat(9999), fc.maxSafeNat()), fc.integer({ min: -14, max: 2 }))
+      .map(([digits, power]) => Number(`${digits}e${power}`));
+    fc.assert(
+      fc.property(figure, figure, (a, b) => {
+        expect(median([a, b])).toBe(new Big(a).plus(b).times(0.5).toNumber());
+        expect(priceOf({ value: a, yesterday: b }).changeTodayAbs).toBe(
+          new Big(a).minus(b).toNumber(),
+        );
+      }),
+      { seed: 1, numRuns: 3000 },
+    );
+  });
+
   test('the median takes values in any order', () => {
     expect([median([9, 100, 20]), median([0.2, 0.1]), median([4, 1, 3, 2])]).toEqual([
       20, 0.15, 2.5,

@@ -8,6 +8,7 @@ import { ValueBadges } from '@/components/price/value-badges';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useFormat } from '@/hooks/use-format';
+import { useWide } from '@/hooks/use-wide';
 import { cn } from '@/lib/cn';
 import type { OpenSheet } from './trade-sheets';
 import { itemName } from './words';
@@ -23,6 +24,7 @@ interface LineRowProps {
 
 export const LineRow = memo(function LineRow({ line, catalogue, now, onOpen }: LineRowProps) {
   const format = useFormat();
+  const wide = useWide();
   const beside = useWindowDimensions().fontScale < LARGE_TEXT;
   const { itemId, quantity } = line;
   const item = catalogue.item(itemId);
@@ -36,10 +38,13 @@ export const LineRow = memo(function LineRow({ line, catalogue, now, onOpen }: L
     <Touchable
       testID="trade-line"
       // Large text takes the column's whole width, beneath the tile.
-      className={cn('gap-2 border-b border-line/60 py-2.5', beside && 'flex-row flex-wrap')}
+      className={cn(
+        'gap-2 border-b border-line/60 py-2.5 lg:gap-3',
+        beside && 'flex-row flex-wrap',
+      )}
       onPress={() => onOpen({ kind: 'line', line })}
     >
-      <ItemTile name={name} imageUrl={item?.imageUrl} size={32} />
+      <ItemTile name={name} imageUrl={item?.imageUrl} size={wide ? 48 : 32} />
       <View className={cn('gap-0.5', beside && 'shrink grow basis-[5.5rem]')}>
         {detail ? (
           <Text variant="caption" tone="muted">

@@ -1,6 +1,7 @@
-import type { Outcome } from '@evenhand/contracts';
+import type { Outcome, Verdict } from '@evenhand/contracts';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
+import { useFormat } from '@/hooks/use-format';
 import { cn } from '@/lib/cn';
 
 /** How far the margin reaches each way from the middle, in per cent of the bar. */
@@ -22,8 +23,29 @@ function placeOf({ verdict, pct }: Outcome, marginPct: number): number {
 const between = (from: number, to: number) =>
   ({ left: `${from}%`, right: `${100 - to}%` }) as const;
 
-/** Places a trade against the margin. It only draws what the figures beside it say. */
-export function MarginBar({ marginPct, marks }: { marginPct: number; marks: Outcome[] }) {
+interface MarginBarProps {
+  marginPct: number;
+  marks: Outcome[];
+  verdict?: Verdict;
+}
+
+const STANDING = { FAIR: 'within ', WIN: 'outside ', LOSS: 'outside ', UNCERTAIN: '' };
+
+/** Places a trade against the margin. */
+export function MarginBar({ marginPct, marks, verdict = 'UNCERTAIN' }: MarginBarProps) {
+  const format = useFormat();
+  return (
+    <View className="gap-0.5">
+      <Scale marginPct={marginPct} marks={marks} />
+      <Text variant="caption" tone="muted" className="text-center">
+        {STANDING[verdict]}normal margin (±{format.full(marginPct)}%)
+      </Text>
+    </View>
+  );
+}
+
+/** It only draws what the figures above it say, so it is not spoken. */
+function Scale({ marginPct, marks }: MarginBarProps) {
   const needles = marks.map((mark) => ({ ...mark, place: placeOf(mark, marginPct) }));
   const [first, second] = needles;
   return (

@@ -1,14 +1,13 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useTabClearance } from '@/components/shell/clearance';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useWide } from '@/hooks/use-wide';
 import { AdBanner } from './ad-banner';
 
-/** At the largest text sizes the verdict still leaves the sides room to scroll. */
+/** Grown past this share of the screen by large text, the verdict scrolls with the rest. */
 const VERDICT_SHARE = 0.4;
 const FOOT = 16;
-const RIGID = { flexGrow: 0, flexShrink: 0 };
 
 /** The verdict's column on a wide screen, with its gutters. */
 export const VERDICT_WIDTH = 432;
@@ -22,12 +21,19 @@ export function TradeLayout({ verdict, details, sides, actions }: TradeLayoutPro
   const wide = useWide();
   const clearance = useTabClearance();
   const foot = { paddingBottom: FOOT + (adSlot ? 0 : clearance) };
+  const [verdictHeight, setVerdictHeight] = useState(0);
+  const pinned = verdictHeight <= height * VERDICT_SHARE;
+  const measured = (
+    <View onLayout={({ nativeEvent }) => setVerdictHeight(nativeEvent.layout.height)}>
+      {verdict}
+    </View>
+  );
 
   return (
     <>
       {wide ? (
         <View className="flex-1 flex-row gap-4">
-          <ScrollView style={[RIGID, { width: VERDICT_WIDTH }]} contentContainerStyle={foot}>
+          <ScrollView style={{ flexGrow: 0, width: VERDICT_WIDTH }} contentContainerStyle={foot}>
             <View className="gap-3 px-4">
               {verdict}
               {details}
@@ -40,14 +46,10 @@ export function TradeLayout({ verdict, details, sides, actions }: TradeLayoutPro
         </View>
       ) : (
         <>
-          <ScrollView
-            alwaysBounceVertical={false}
-            style={[RIGID, { maxHeight: height * VERDICT_SHARE }]}
-          >
-            <View className="px-4 pb-2">{verdict}</View>
-          </ScrollView>
+          {pinned && <View className="px-4 pb-2">{measured}</View>}
           <ScrollView className="flex-1" contentContainerStyle={foot}>
             <View className="gap-3 px-4 pt-1">
+              {!pinned && measured}
               {details}
               {sides}
               {actions}

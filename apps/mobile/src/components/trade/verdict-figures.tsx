@@ -39,12 +39,11 @@ export function VerdictFigures({ judgement, catalogue }: VerdictFiguresProps) {
           {pct}
         </Text>
       </View>
-      <View className="gap-0.5">
-        <MarginBar marginPct={marginPct} marks={single ? [single] : [worst, best]} />
-        <Text variant="caption" tone="muted" className="text-center">
-          {verdict === 'FAIR' ? 'within' : 'outside'} normal margin (±{format.full(marginPct)}%)
-        </Text>
-      </View>
+      <MarginBar
+        marginPct={marginPct}
+        marks={single ? [single] : [worst, best]}
+        verdict={verdict}
+      />
     </>
   );
 }
