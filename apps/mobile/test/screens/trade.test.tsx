@@ -10,7 +10,7 @@ import { renderApp } from '../support/render-app';
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,
-  default: { executionEnvironment: 'bare', expoConfig: require('../../app.json').expo },
+  default: { executionEnvironment: 'bare', expoConfig: { scheme: 'evenhand' } },
 }));
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));

@@ -4,7 +4,7 @@ import { toImagePattern } from './image-pattern';
 import { writeList, type ListInput, type ListPrice } from './list-columns';
 import type { CatalogueWire } from './wire';
 
-export interface ItemInput {
+interface ItemInput {
   /** Plain if left out. */
   form?: string;
   inShop?: boolean;

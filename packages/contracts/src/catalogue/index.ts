@@ -1,5 +1,5 @@
 export * from './catalogue';
 export * from './decode';
 export * from './encode';
-export type { ListInput, ListPrice } from './list-columns';
+export type { ListPrice } from './list-columns';
 export { CatalogueWire } from './wire';

@@ -14,8 +14,7 @@ export const figuresText = (
 });
 
 /** "LOSS", or "LOSS to WIN" where the two cases differ. */
-export const outcomesText = ({ worst, best }: TradeFigures): string =>
-  fromTo(worst.verdict, best.verdict);
+const outcomesText = ({ worst, best }: TradeFigures): string => fromTo(worst.verdict, best.verdict);
 
 /** The verdict on one line: "LOSS, −50 (−25.0%)". */
 export function verdictText(judgement: Judgement, format: NumberFormat): string {

@@ -1,10 +1,4 @@
-import {
-  evenUp,
-  withAdded,
-  type Addition,
-  type Catalogue,
-  type Judgement,
-} from '@evenhand/contracts';
+import { evenUp, withAdded, type Addition } from '@evenhand/contracts';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { View } from 'react-native';
 import { ItemTile } from '@/components/price/item-tile';
@@ -18,21 +12,20 @@ import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { useEntries } from '@/hooks/use-inventory';
 import { useTrade } from '@/hooks/use-trade';
+import type { Judged } from './types';
 import { itemName } from './words';
-
-interface EvenUpChoicesProps {
-  judgement: Judgement;
-  catalogue: Catalogue;
-  now: number;
-  onDone: () => void;
-}
 
 const WORDS = {
   get: { short: 'Their side is', offer: 'Ask for', mine: 'You want this' },
   give: { short: 'Your side is', offer: 'Add', mine: 'You own this' },
 };
 
-export function EvenUpChoices({ judgement, catalogue, now, onDone }: EvenUpChoicesProps) {
+export function EvenUpChoices({
+  judgement,
+  catalogue,
+  now,
+  onDone,
+}: Judged & { onDone: () => void }) {
   const { id, unit } = catalogue.game;
   const format = useFormat();
   const { edit } = useTrade(id);

@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { useFormat } from '@/hooks/use-format';
 import { useWide } from '@/hooks/use-wide';
 import { cn } from '@/lib/cn';
-import type { OpenSheet } from './trade-sheets';
+import type { OpenSheet } from './types';
 import { itemName } from './words';
 
 const LARGE_TEXT = 1.3;

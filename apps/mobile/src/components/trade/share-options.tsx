@@ -1,10 +1,4 @@
-import {
-  tradeLinkParams,
-  tradeShareText,
-  verdictText,
-  type Catalogue,
-  type Judgement,
-} from '@evenhand/contracts';
+import { tradeLinkParams, tradeShareText, verdictText } from '@evenhand/contracts';
 import { setStringAsync } from 'expo-clipboard';
 import { createURL } from 'expo-linking';
 import { Platform, Share, View } from 'react-native';
@@ -12,15 +6,14 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { useFormat } from '@/hooks/use-format';
+import type { Judged } from './types';
 
-interface ShareOptionsProps {
-  judgement: Judgement;
-  catalogue: Catalogue;
-  now: number;
-  onDone: () => void;
-}
-
-export function ShareOptions({ judgement, catalogue, now, onDone }: ShareOptionsProps) {
+export function ShareOptions({
+  judgement,
+  catalogue,
+  now,
+  onDone,
+}: Judged & { onDone: () => void }) {
   const { lines, pricesAt } = judgement;
   const verdict = verdictText(judgement, useFormat());
   const link = createURL('trade', { queryParams: tradeLinkParams(catalogue.game.id, lines) });

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/button';
 import { toast } from '@/components/ui/toast';
 import { useInventoryActions } from '@/hooks/use-inventory';
 import { useTrade } from '@/hooks/use-trade';
-import type { OpenSheet } from './trade-sheets';
+import type { OpenSheet } from './types';
 
 const QUIET = { size: 'compact', variant: 'ghost', className: 'max-w-full grow px-1' } as const;
 

@@ -9,8 +9,9 @@ import { ListVerdicts } from './list-verdicts';
 import { TradeActions } from './trade-actions';
 import { TradeColumn } from './trade-column';
 import { TradeLayout } from './trade-layout';
-import { TradeSheets, type OpenSheet } from './trade-sheets';
+import { TradeSheets } from './trade-sheets';
 import { TradeToolbar } from './trade-toolbar';
+import type { OpenSheet } from './types';
 import { VerdictCard } from './verdict-card';
 
 export function TradeBoard({ catalogue }: { catalogue: Catalogue }) {
@@ -18,14 +19,18 @@ export function TradeBoard({ catalogue }: { catalogue: Catalogue }) {
   const { lines } = useTrade(catalogue.game.id);
   const judgement = useMemo(() => judgeTrade(lines, catalogue, now), [lines, catalogue, now]);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const focused = useIsFocused();
+  // A link or an alert can lead away from under an open sheet.
+  if (sheet && !focused) setSheet(null);
+  const prices = { catalogue, now };
 
   const nextSide = lines.some((line) => line.side === 'give') ? 'get' : 'give';
-  useSlashKey(() => setSheet({ kind: 'picker', side: nextSide }), useIsFocused() && !sheet);
+  useSlashKey(() => setSheet({ kind: 'picker', side: nextSide }), focused && !sheet);
 
   return (
     <>
       <TradeLayout
-        verdict={<VerdictCard judgement={judgement} catalogue={catalogue} now={now} />}
+        verdict={<VerdictCard judgement={judgement} {...prices} />}
         details={
           <>
             {judgement && <ListVerdicts judgement={judgement} now={now} />}
@@ -39,13 +44,7 @@ export function TradeBoard({ catalogue }: { catalogue: Catalogue }) {
         sides={
           <View className="flex-row gap-4 lg:gap-8">
             {TRADE_SIDES.map((side) => (
-              <TradeColumn
-                key={side}
-                side={side}
-                catalogue={catalogue}
-                now={now}
-                onOpen={setSheet}
-              />
+              <TradeColumn key={side} side={side} {...prices} onOpen={setSheet} />
             ))}
           </View>
         }
@@ -55,13 +54,7 @@ export function TradeBoard({ catalogue }: { catalogue: Catalogue }) {
           )
         }
       />
-      <TradeSheets
-        sheet={sheet}
-        onChange={setSheet}
-        judgement={judgement}
-        catalogue={catalogue}
-        now={now}
-      />
+      <TradeSheets sheet={sheet} onChange={setSheet} judgement={judgement} {...prices} />
     </>
   );
 }

@@ -18,7 +18,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useTrade } from '@/hooks/use-trade';
 import { cn } from '@/lib/cn';
 import { LineRow } from './line-row';
-import type { OpenSheet } from './trade-sheets';
+import type { OpenSheet } from './types';
 import { SIDE_NAMES } from './words';
 
 interface TradeColumnProps {

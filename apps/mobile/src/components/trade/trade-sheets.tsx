@@ -5,7 +5,6 @@ import {
   type Catalogue,
   type Judgement,
   type TradeLine,
-  type TradeSide,
 } from '@evenhand/contracts';
 import { ItemPicker } from '@/components/items/item-picker';
 import { TradeTextSheet } from '@/components/trade-text/trade-text-sheet';
@@ -13,15 +12,11 @@ import { Sheet } from '@/components/ui/sheet';
 import { toast } from '@/components/ui/toast';
 import { useTrade } from '@/hooks/use-trade';
 import { EvenUpChoices } from './even-up-choices';
-import { LineEditor, type LineEdit } from './line-editor';
+import { LineEditor } from './line-editor';
 import { ShareOptions } from './share-options';
+import type { OpenSheet } from './types';
 import { VerdictReasons } from './verdict-reasons';
 import { itemName, SIDE_NAMES } from './words';
-
-export type OpenSheet =
-  | { kind: 'picker'; side: TradeSide }
-  | ({ kind: 'line' } & LineEdit)
-  | { kind: 'text' | 'even-up' | 'why' | 'share' };
 
 interface TradeSheetsProps {
   sheet: OpenSheet | null;

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { toast } from '@/components/ui/toast';
 import { useTrade } from '@/hooks/use-trade';
-import type { OpenSheet } from './trade-sheets';
+import type { OpenSheet } from './types';
 
 interface TradeToolbarProps {
   gameId: string;

@@ -1,4 +1,4 @@
-import { ageOf, verdictText, type Catalogue, type Judgement } from '@evenhand/contracts';
+import { ageOf, verdictText, type Judgement } from '@evenhand/contracts';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { useEffect } from 'react';
 import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
@@ -10,6 +10,7 @@ import { useFormat } from '@/hooks/use-format';
 import { cn } from '@/lib/cn';
 import { MarginBar } from './margin-bar';
 import { VERDICT_WIDTH } from './trade-layout';
+import type { Judged } from './types';
 import { VerdictFigures } from './verdict-figures';
 import { VERDICT_TONES } from './words';
 
@@ -19,11 +20,7 @@ const GUTTERS = 66;
 /** A letter of the mono face, as a share of its size. */
 const LETTER_WIDTH = 0.6;
 
-interface VerdictCardProps {
-  judgement: Judgement | null;
-  catalogue: Catalogue;
-  now: number;
-}
+type VerdictCardProps = Omit<Judged, 'judgement'> & { judgement: Judgement | null };
 
 export function VerdictCard({ judgement, catalogue, now }: VerdictCardProps) {
   const { width, height } = useWindowDimensions();

@@ -1,4 +1,4 @@
-import { linesOn, TRADE_SIDES, type Catalogue, type Judgement } from '@evenhand/contracts';
+import { linesOn, TRADE_SIDES } from '@evenhand/contracts';
 import { View } from 'react-native';
 import { ageTone, priceText } from '@/components/price/price-text';
 import { SectionLabel } from '@/components/ui/section-label';
@@ -6,16 +6,11 @@ import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { ListQuotes } from './list-quotes';
 import { reasonsFor } from './reasons';
+import type { Judged } from './types';
 import { itemName, SIDE_NAMES } from './words';
 
-interface VerdictReasonsProps {
-  judgement: Judgement;
-  catalogue: Catalogue;
-  now: number;
-}
-
 /** Why the verdict is what it is, and then every figure that went into it. */
-export function VerdictReasons({ judgement, catalogue, now }: VerdictReasonsProps) {
+export function VerdictReasons({ judgement, catalogue, now }: Judged) {
   const format = useFormat();
   return (
     <>
