@@ -1,9 +1,12 @@
 import { alertsOf } from '@/services/alerts/alerts';
-import { belledItemId, setBell } from '@/services/bells/bells';
+import { areBellsOn, belledItemId, setBell } from '@/services/bells/bells';
 import { useAlertPermission } from './use-alert-permission';
 import { useCatalogue } from './use-game-data';
 import { useRuntime } from './use-runtime';
 import { useUserData } from './use-user-data';
+
+/** Whether a bell that has just been set can ring, or else why not. */
+export type BellOutlook = 'rings' | 'denied' | 'switched-off';
 
 export type Bells = ReturnType<typeof useBells>;
 
@@ -18,12 +21,13 @@ export function useBells(gameId: string) {
       .map((bell) => belledItemId(bell, catalogue)),
   );
 
-  /** A bell is kept even if notifications are then refused, which makes it `silent`. */
-  async function set(itemId: string, on: boolean): Promise<'on' | 'silent' | 'off' | 'unsaved'> {
-    if (!(await setBell(runtime, catalogue, itemId, on))) return 'unsaved';
-    if (!on) return 'off';
+  /** Resolves to null for a bell that was taken off, or could not be saved. */
+  async function set(itemId: string, on: boolean): Promise<BellOutlook | null> {
+    const saved = await setBell(runtime, catalogue, itemId, on);
+    if (!saved || !on) return null;
     await ask();
-    return alertsOf(runtime).permission.get() === 'denied' ? 'silent' : 'on';
+    if (!areBellsOn(runtime.store.get())) return 'switched-off';
+    return alertsOf(runtime).permission.get() === 'denied' ? 'denied' : 'rings';
   }
 
   return { itemIds, set };

@@ -8,7 +8,7 @@ import { bellControl } from './bell-toggle';
 /** Shows for an item that a shop sells, or that still has a bell to take off. */
 export function BellButton({ item }: { item: Item }) {
   const bells = useBells(item.gameId);
-  const control = bellControl({ itemId: item.id, name: item.name, bells });
+  const control = bellControl(bells, item.id);
   const on = control['aria-checked'];
   if (!item.inShop && !on) return null;
   return (

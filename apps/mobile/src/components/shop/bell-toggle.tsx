@@ -2,23 +2,20 @@ import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { BellRingingIcon } from 'phosphor-react-native/src/icons/BellRinging';
 import { IconButton } from '@/components/ui/icon-button';
 import { toast } from '@/components/ui/toast';
-import type { Bells } from '@/hooks/use-bells';
+import type { BellOutlook, Bells } from '@/hooks/use-bells';
 
-interface BellProps {
-  itemId: string;
-  name: string;
-  bells: Bells;
-}
+const OUTLOOKS: Record<BellOutlook, string> = {
+  rings: 'Bell set. It rings when this is in stock and about to leave.',
+  denied: "Bell set, but it can't ring until you allow notifications.",
+  'switched-off': "Bell set, but it can't ring until you switch bells on in Settings.",
+};
 
 /** What makes any button an item's bell. */
-export function bellControl({ itemId, name, bells }: BellProps) {
+export function bellControl(bells: Bells, itemId: string) {
   const on = bells.itemIds.includes(itemId);
   async function onPress() {
-    const result = await bells.set(itemId, !on);
-    if (result === 'on') toast(`Bell set. It rings when ${name} is in stock and about to leave.`);
-    // The note that says so may be scrolled out of view.
-    if (result === 'silent')
-      toast("Bell set, but it can't ring until you allow notifications.", { problem: true });
+    const outlook = await bells.set(itemId, !on);
+    if (outlook) toast(OUTLOOKS[outlook], { problem: outlook !== 'rings' });
   }
   return {
     role: 'switch',
@@ -29,8 +26,15 @@ export function bellControl({ itemId, name, bells }: BellProps) {
   } as const;
 }
 
-export function BellToggle({ className, ...bell }: BellProps & { className?: string }) {
+interface BellToggleProps {
+  itemId: string;
+  name: string;
+  bells: Bells;
+  className?: string;
+}
+
+export function BellToggle({ itemId, name, bells, className }: BellToggleProps) {
   return (
-    <IconButton label={`Bell for ${bell.name}`} className={className} {...bellControl(bell)} />
+    <IconButton label={`Bell for ${name}`} className={className} {...bellControl(bells, itemId)} />
   );
 }

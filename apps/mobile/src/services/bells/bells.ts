@@ -6,6 +6,10 @@ import {
   toInstant,
 } from '@evenhand/contracts';
 import type { Runtime } from '../runtime';
+import type { UserData } from '../storage/schema';
+
+export const areBellsOn = ({ alertSettings }: UserData): boolean =>
+  alertSettings.enabled && alertSettings.bells;
 
 /** A bell's item may since have been merged into another. */
 export const belledItemId = ({ itemId }: ShopBell, catalogue: Catalogue | undefined): string =>
