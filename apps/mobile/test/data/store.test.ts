@@ -77,6 +77,16 @@ describe('saving', () => {
     expect((await openStore(device)).get().inventory.map((row) => row.quantity)).toEqual([1, 60]);
   });
 
+  test('a save that fills the storage gives the space back', async () => {
+    const { device, store } = await storeWith({ inventory: manyEntries(2) });
+    const before = new Map(device.values);
+    device.capacity = 100_000;
+    await expect(store.update(() => ({ inventory: manyEntries(2000) }))).rejects.toThrow(
+      'Disk is full',
+    );
+    expect(device.values).toEqual(before);
+  });
+
   test('a head that lands although its write reports failure still has its pages', async () => {
     const { device, store } = await storeWith({ inventory: manyEntries(2) });
     const { setItem } = device.storage;

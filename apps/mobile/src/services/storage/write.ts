@@ -4,7 +4,7 @@ import { chunk } from '@/lib/chunk';
 import { readJson } from '@/lib/read-json';
 import type { Device } from '@/ports/device';
 import { InventoryRow, toRow } from './inventory-rows';
-import { type Head, HEAD_KEY, ROWS_PER_PAGE, slotPages, type Snapshot } from './layout';
+import { Head, HEAD_KEY, ROWS_PER_PAGE, slotPages, type Snapshot } from './layout';
 import { FORMAT_VERSION } from './migrations';
 import { splitText } from './pages';
 import { FIELD_NAMES, Fields, type UserData } from './schema';
