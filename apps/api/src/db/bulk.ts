@@ -1,4 +1,4 @@
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL, type SQLChunk } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from './client';
 
@@ -6,16 +6,28 @@ const ROWS_PER_STATEMENT = 20_000;
 
 type Row<T extends PgTable> = T['$inferSelect'];
 
-/** Rows as one JSON parameter per batch, which is many times quicker than a parameter per cell. */
-function* batches(table: PgTable, rows: readonly object[], keys?: string[]): Generator<SQL> {
-  const columns = Object.entries(getTableColumns(table))
-    .filter(([key]) => keys?.includes(key) ?? true)
-    .map(([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`);
+/** Rows as one JSON array per column, which is many times quicker than a parameter per cell. */
+function* batches(table: PgTable, rows: readonly Record<string, unknown>[], keys?: string[]) {
+  const columns = Object.entries(getTableColumns(table)).filter(
+    ([key]) => keys?.includes(key) ?? true,
+  );
+  const names = columns.map(([key]) => sql.identifier(key));
+  const typed = columns.map(
+    ([key, column]) => sql`${sql.identifier(key)}::${sql.raw(column.getSQLType())}`,
+  );
   for (let at = 0; at < rows.length; at += ROWS_PER_STATEMENT) {
-    const json = JSON.stringify(rows.slice(at, at + ROWS_PER_STATEMENT), keys);
-    yield sql`select * from json_to_recordset(${json}) as given(${sql.join(columns, sql`, `)})`;
+    const batch = rows.slice(at, at + ROWS_PER_STATEMENT);
+    const arrays = columns.map(([key, column]) => {
+      const cells = batch.map((row) =>
+        row[key] == null ? null : column.mapToDriverValue(row[key]),
+      );
+      return sql`json_array_elements_text(${JSON.stringify(cells)})`;
+    });
+    yield sql`select ${commas(typed)} from rows from (${commas(arrays)}) as given(${commas(names)})`;
   }
 }
+
+const commas = (parts: SQLChunk[]) => sql.join(parts, sql`, `);
 
 export async function insertRows<T extends PgTable>(
   db: Database,
@@ -36,7 +48,7 @@ export async function deleteRows<T extends PgTable, K extends keyof Row<T> & str
     .filter(([key]) => keys.includes(key as K))
     .map(([, column]) => column);
   for (const batch of batches(table, rows, keys)) {
-    await db.delete(table).where(sql`(${sql.join(columns, sql`, `)}) in (${batch})`);
+    await db.delete(table).where(sql`(${commas(columns)}) in (${batch})`);
   }
 }
 

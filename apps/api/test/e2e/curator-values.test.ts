@@ -102,5 +102,5 @@ test('without --json, the results read as text', async () => {
   expect((await game.run('trade', '--give', 'fox', '--get', 'otter')).out).toContain(
     'FAIR, +3 (+3.0%), within normal margin (±5%)',
   );
-  expect((await game.run('imports', 'list')).out).toMatch(/b +│ applied +│ just now/);
+  expect((await game.run('imports', 'list')).out).toMatch(/b +\| applied +\| just now/);
 });
