@@ -12,6 +12,9 @@ jest.mock('react-native-reanimated', () => ({
   useReducedMotion: () => false,
 }));
 
+// Jest takes its prebuilt copy, whose callbacks are not worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => (props) => props.children);
+
 jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
   ...require('./bottom-sheet'),

@@ -63,3 +63,17 @@ test('an unknown address offers the way home', async () => {
   await press('Go to Trade');
   expect(await screen.findByRole('tab', { name: 'Trade' })).toBeSelected();
 });
+
+test('a screen that throws gives way to an apology, and can be tried again', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const Banner = jest.fn(() => {
+    throw new Error('Broken');
+  });
+  await renderApp('/', { adSlot: { height: 50, Banner } });
+  expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+
+  Banner.mockReturnValue(null);
+  await press('Try again');
+  expect(await screen.findByRole('tab', { name: 'Trade' })).toBeSelected();
+  logged.mockRestore();
+});
