@@ -1,4 +1,4 @@
-import { DEFAULT_ALERT_SETTINGS, HOUR, rotationAt, toInstant } from '../src';
+import { DEFAULT_ALERT_SETTINGS, HOUR, numberFormat, rotationAt, toInstant } from '../src';
 
 export const fixedZone = (hours) => ({
   offsetAt: () => hours * HOUR,
@@ -32,8 +32,7 @@ export const move = (itemId, pct) => ({
   itemId,
   name: 'Owl',
   pct,
-  pctText: `${pct}%`,
-  fromText: '100',
+  from: 100,
 });
 export const codeList = (active, expired = []) => ({
   gameId: 'g',
@@ -50,6 +49,7 @@ export const codeList = (active, expired = []) => ({
 export const factsAt = (now, { settings = {}, ...facts } = {}) => ({
   now,
   zone: fixedZone(0),
+  format: numberFormat(),
   bells: [],
   shops: [],
   moves: [],

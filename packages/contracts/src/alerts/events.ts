@@ -1,31 +1,36 @@
 import { MINUTE, splitItemId, utcDate } from '../core';
 import type { Code } from '../codes';
+import type { NumberFormat } from '../format';
 import { isStockConfirmed, type ShopState } from '../shop';
 import type { Zone } from './local-time';
 import type { Alert, ShopBell } from './schemas';
 
-export const MOVE_ALERT_PCT = 10;
+const MOVE_ALERT_PCT = 10;
+const MOVES_CONSIDERED = 200;
 
-/** A held item's change since yesterday, with the figures as the user reads them. */
+/** A held item's change since yesterday. */
 export interface PriceMove {
   itemId: string;
   name: string;
   pct: number;
-  /** "+12.5%" */
-  pctText: string;
   /** Yesterday's price. */
-  fromText: string;
+  from: number;
 }
 
 /** The largest moves come first, so that they get the day's last slots. */
-export function moveAlerts(moves: readonly PriceMove[], now: number): Alert[] {
+export function moveAlerts(
+  moves: readonly PriceMove[],
+  now: number,
+  format: NumberFormat,
+): Alert[] {
   return moves
     .filter(({ pct }) => Math.abs(pct) >= MOVE_ALERT_PCT)
     .sort((a, b) => Math.abs(b.pct) - Math.abs(a.pct))
-    .map(({ itemId, name, pct, pctText, fromText }) => ({
+    .slice(0, MOVES_CONSIDERED)
+    .map(({ itemId, name, pct, from }) => ({
       id: `move:${itemId}:${utcDate(now)}`,
       title: `${name} is ${pct > 0 ? 'up' : 'down'}`,
-      body: `${pctText} since yesterday, when it was ${fromText}.`,
+      body: `${format.percent(pct)} since yesterday, when it was ${format.short(from)}.`,
       target: { kind: 'move', gameId: splitItemId(itemId).gameId, itemId },
     }));
 }

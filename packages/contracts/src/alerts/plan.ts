@@ -1,5 +1,6 @@
 import type { Code } from '../codes';
 import { toInstant } from '../core';
+import type { NumberFormat } from '../format';
 import type { ShopState } from '../shop';
 import { codeAlert, moveAlerts, ringFor, type PriceMove, type Ring } from './events';
 import { afterQuiet, isQuiet, localDay, type Zone } from './local-time';
@@ -8,11 +9,11 @@ import type { Alert, AlertLedger, AlertRecord, AlertSettings, ShopBell } from '.
 // The ledger is trimmed by count, not age, so that a clock set far ahead cannot empty it.
 const RECORDS_KEPT = 200;
 const DROPPED_KEPT = 500;
-const MOVES_CONSIDERED = 200;
 
 export interface AlertFacts {
   now: number;
   zone: Zone;
+  format: NumberFormat;
   settings: AlertSettings;
   bells: readonly ShopBell[];
   shops: readonly ShopState[];
@@ -47,10 +48,11 @@ export function planAlerts(ledger: AlertLedger, facts: AlertFacts) {
     if (at < until && !isSettled(alert)) book(alert, at);
   }
 
-  const moves = settings.enabled && settings.priceMoves ? moveAlerts(facts.moves, now) : [];
+  const moves =
+    settings.enabled && settings.priceMoves ? moveAlerts(facts.moves, now, facts.format) : [];
   const { knownCodes, fresh } = findNewCodes(ledger.knownCodes, facts);
   let open = true;
-  for (const alert of [...moves.slice(0, MOVES_CONSIDERED), ...fresh]) {
+  for (const alert of [...moves, ...fresh]) {
     if (isSettled(alert)) continue;
     open &&= book(alert, now);
     if (!open) dropped.set(alert.id, toInstant(now));

@@ -1,11 +1,4 @@
-import {
-  type AlertFacts,
-  allShops,
-  holdingsOf,
-  MINUTE,
-  MOVE_ALERT_PCT,
-  type PriceMove,
-} from '@evenhand/contracts';
+import { type AlertFacts, allShops, holdingsOf, MINUTE, type PriceMove } from '@evenhand/contracts';
 import { deviceFormat } from '@/lib/device-format';
 import { belledItemId } from '../bells/bells';
 import { catalogueOf } from '../cache/queries';
@@ -45,11 +38,13 @@ export async function pullWatched({ store, queryClient, queries }: Runtime) {
 export function gatherFacts(runtime: Runtime, data: UserData): Omit<AlertFacts, 'codes'> {
   const { clock, queryClient, queries } = runtime;
   const now = clock.now();
+  const format = deviceFormat();
   return {
     now,
+    format,
     zone: {
       offsetAt: (at) => -new Date(at).getTimezoneOffset() * MINUTE,
-      clockTime: deviceFormat().time,
+      clockTime: format.time,
     },
     settings: data.alertSettings,
     bells: data.bells.map((bell) => ({
@@ -72,12 +67,10 @@ function cachedCatalogue({ queryClient, queries }: Runtime, gameId: string) {
 function movesIn(runtime: Runtime, data: UserData, gameId: string, now: number): PriceMove[] {
   const catalogue = cachedCatalogue(runtime, gameId);
   if (!catalogue) return [];
-  const format = deviceFormat();
   const held = data.inventory.filter((entry) => entry.gameId === gameId && !entry.deleted);
   return holdingsOf(held, catalogue).flatMap(({ itemId, item }) => {
     const { changeTodayPct: pct, yesterdayValue } = catalogue.value(itemId, now);
     if (!item || !pct || yesterdayValue === null) return [];
-    const pctText = format.percent(pct, MOVE_ALERT_PCT);
-    return { itemId, name: item.name, pct, pctText, fromText: format.short(yesterdayValue) };
+    return { itemId, name: item.name, pct, from: yesterdayValue };
   });
 }

@@ -2,6 +2,7 @@ import { SECOND } from '@evenhand/contracts';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Runtime } from '../runtime';
+import type { UserData } from '../storage/schema';
 import { alertsOf } from './alerts';
 
 /** Each check asks the server only for what has gone stale. */
@@ -10,12 +11,18 @@ const CHECK_EVERY = 30 * SECOND;
 /** Lets the screen draw an edit first, and makes one plan of a burst of edits. */
 const SETTLE_MS = 250;
 
+/** A change of quantity alters no alert. */
+const alertInputs = ({ bells, alertSettings, inventory }: UserData) => [
+  bells,
+  alertSettings,
+  inventory.filter((entry) => !entry.deleted).length,
+];
+
 /** Keeps alerts current while the app is open. Returns the way to stop. */
 export function watchAlerts(runtime: Runtime): () => void {
   const { store, clock, queryClient } = runtime;
   const { replan, check, permission } = alertsOf(runtime);
-  const inputs = () => [store.get().bells, store.get().alertSettings, store.get().inventory];
-  let seen = inputs();
+  let seen = alertInputs(store.get());
   let settling: ReturnType<typeof setTimeout> | undefined;
 
   function refresh(): void {
@@ -25,7 +32,7 @@ export function watchAlerts(runtime: Runtime): () => void {
   }
 
   function onEdit(): void {
-    const [before, after] = [seen, inputs()];
+    const [before, after] = [seen, alertInputs(store.get())];
     if (shallow(before, after)) return;
     seen = after;
     clearTimeout(settling);
