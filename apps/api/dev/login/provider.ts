@@ -1,5 +1,6 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import Provider, { type ClientMetadata } from 'oidc-provider';
+import { memoryAdapter } from './memory-adapter';
 import { TEST_LOGINS } from './test-logins';
 
 const QUARTER_HOUR = 15 * 60;
@@ -12,6 +13,7 @@ interface ClientSchema {
 export function createProvider(issuer: string, client: ClientMetadata): Provider {
   const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   const provider = new Provider(issuer, {
+    adapter: memoryAdapter,
     clients: [
       {
         ...client,

@@ -43,7 +43,7 @@ async function play(steps) {
   const phones = [];
   const skews = [0, -400 * DAY, 3 * MINUTE];
   const log = { edits: [], caps: [] };
-  const stragglers = [];
+  const stragglers = [[], [], []];
   const turnTo = (who, pause = 10 * SECOND) => {
     service.clock.now += pause;
     vi.setSystemTime(service.clock.now + skews[who]);
@@ -69,7 +69,7 @@ async function play(steps) {
       await phone.save([entry], list);
     }
     phone.network = (send, name) => {
-      if (name.startsWith('push')) stragglers.push(send);
+      if (name.startsWith('push')) stragglers[step.who].push(send);
       return {
         none: send,
         lost: offline,
@@ -84,7 +84,7 @@ async function play(steps) {
       restart: phone.restart,
       setCap: () =>
         phone.set({ dailyCap: step.edit.amount }).then(() => log.caps.push(step.edit.amount)),
-      deliverLate: () => Promise.allSettled(stragglers.splice(0).map((send) => send())),
+      deliverLate: () => Promise.allSettled(stragglers[step.who].splice(0).map((send) => send())),
       changeClock: () => (skews[step.who] = step.skew),
       signInOrOut: () => (phone.session() ? phone.signOut() : phone.signIn()),
     }[step.action]();

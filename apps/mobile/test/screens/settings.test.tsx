@@ -6,11 +6,6 @@ import { createStandInBackend, GAME, ITEMS, OTHER_GAME } from '../stand-in';
 import { renderApp } from '../support/render-app';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => {}) }));
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: require('react-native').View,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
 
 async function press(role, name) {
   const target = await screen.findByRole(role, { name });

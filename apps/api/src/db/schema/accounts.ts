@@ -62,7 +62,10 @@ export const syncedEntries = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.accountId, table.list, table.key] }),
-    index().on(table.accountId, table.list, table.revision),
+    // The condition always holds. It keeps the planner from using this index to look up a key.
+    index()
+      .on(table.accountId, table.list, table.revision)
+      .where(sql`revision > 0`),
     index('synced_entries_tombstones')
       .on(table.accountId, table.revision)
       .where(sql`deleted`),

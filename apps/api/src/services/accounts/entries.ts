@@ -73,11 +73,14 @@ export function mergeEntries<L extends SyncedList>(
   });
 }
 
+/** One index probe per key. Left to choose, the planner scans an account it takes to be small. */
 async function readHeld(tx: Database, accountId: string, list: SyncedList, keys: string[]) {
-  const rows = await tx
-    .select({ key: syncedEntries.key, entry: syncedEntries.entry })
-    .from(syncedEntries)
-    .where(and(inList(accountId, list), sql`${syncedEntries.key} = any(${sql.param(keys)})`));
+  const { rows } = await tx.execute<{ key: string; entry: SyncedEntry }>(sql`
+    select wanted.key, held.entry
+    from unnest(${sql.param([...new Set(keys)])}::text[]) as wanted(key), lateral (
+      select entry from ${syncedEntries}
+      where ${inList(accountId, list)} and ${syncedEntries.key} = wanted.key limit 1
+    ) as held`);
   return new Map(rows.map((row) => [row.key, row.entry]));
 }
 

@@ -13,7 +13,7 @@ export const PAGE_TEXTS: Record<PublicPage, PageText> = {
     body: (contact) => `
 <p>Evenhand works without an account. We do not sell data, build profiles or track you across apps.</p>
 <h2>Without an account</h2>
-<p>Your items, bells and settings stay on your device. Your trades and searches are worked out there, and are never sent to us.</p>
+<p>Your items, bells and settings stay on your device. Your trades and searches are worked out there, and are never sent to us. To show a price table or a curve, the app asks our server about those items, without saying who you are.</p>
 <p>When you say whether a code worked, we keep the answer, its time, and a scrambled form of a random number made when you installed the app. It is different for every code, and is never tied to an account.</p>
 <p>Our server sees your IP address when the app asks it for something. To stop floods of requests, it keeps a scrambled form of that address for about an hour.</p>
 <h2>With an account</h2>

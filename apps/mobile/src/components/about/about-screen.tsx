@@ -14,7 +14,7 @@ import { PolicyLinks } from './policy-links';
 export function AboutScreen() {
   return (
     <StackScreen title="About">
-      <Card className="mx-4 my-2 gap-3">
+      <Card className="mx-4 mt-2 gap-3">
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Wordmark />
           <Text variant="label" tone="muted">
@@ -29,10 +29,10 @@ export function AboutScreen() {
           {UNOFFICIAL_NOTICE}
         </Text>
       </Card>
+      <PolicyLinks />
       <CachedView cached={useGames()} what="the lists" skeleton={<SkeletonRows count={3} />}>
         {(games) => games.map((game) => <Credits key={game.id} game={game} />)}
       </CachedView>
-      <PolicyLinks />
     </StackScreen>
   );
 }

@@ -1,8 +1,7 @@
-import { openBrowserAsync } from 'expo-web-browser';
 import { ArrowUpRightIcon } from 'phosphor-react-native/src/icons/ArrowUpRight';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
-import { toast } from '@/components/ui/toast';
+import { webOpener } from '@/components/ui/web-link';
 import { onKeys } from '@/lib/keys';
 
 interface LinkRowProps {
@@ -13,9 +12,8 @@ interface LinkRowProps {
 
 /** A row that opens a web page. Any other kind of address makes a plain row. */
 export function LinkRow({ address, ...words }: LinkRowProps) {
-  if (!address || !/^https?:\/\//i.test(address)) return <ListRow {...words} />;
-  const open = () =>
-    openBrowserAsync(address).catch(() => toast("Couldn't open the browser.", { problem: true }));
+  const open = webOpener(address);
+  if (!open) return <ListRow {...words} />;
   return (
     <ListRow
       {...words}

@@ -38,7 +38,7 @@ export function AlertTiming() {
         detail={
           neverQuiet
             ? 'Off, because both times are the same'
-            : 'No alerts. Set both times the same to turn this off.'
+            : 'Set both times the same to turn this off'
         }
         className="border-b-0"
       >
