@@ -220,7 +220,7 @@ ALTER TABLE "wares" ADD CONSTRAINT "wares_shop_key_shops_key_fk" FOREIGN KEY ("s
 ALTER TABLE "sources" ADD CONSTRAINT "sources_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "figures" ADD CONSTRAINT "figures_source_key_sources_key_fk" FOREIGN KEY ("source_key") REFERENCES "public"."sources"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
-CREATE INDEX "synced_entries_account_id_list_revision_index" ON "synced_entries" USING btree ("account_id","list","revision");--> statement-breakpoint
+CREATE INDEX "synced_entries_account_id_list_revision_index" ON "synced_entries" USING btree ("account_id","list","revision") WHERE revision > 0;--> statement-breakpoint
 CREATE INDEX "synced_entries_tombstones" ON "synced_entries" USING btree ("account_id","revision") WHERE deleted;--> statement-breakpoint
 CREATE INDEX "code_listings_code" ON "code_listings" USING btree ("code_id");--> statement-breakpoint
 CREATE INDEX "codes_game" ON "codes" USING btree ("game_id");--> statement-breakpoint
