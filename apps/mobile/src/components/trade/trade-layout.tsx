@@ -6,7 +6,7 @@ import { useWide } from '@/hooks/use-wide';
 import { AdBanner } from './ad-banner';
 
 /** Grown past this share of the screen by large text, the verdict scrolls with the rest. */
-const VERDICT_SHARE = 0.4;
+const VERDICT_SHARE = 0.45;
 const FOOT = 16;
 
 /** The verdict's column on a wide screen, with its gutters. */

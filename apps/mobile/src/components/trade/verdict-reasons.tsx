@@ -14,7 +14,8 @@ export function VerdictReasons({ judgement, catalogue, now }: Judged) {
   const format = useFormat();
   return (
     <>
-      <View className="gap-2">
+      {/* Focus lets a keyboard scroll a long list of reasons. */}
+      <View tabIndex={0} className="gap-2 web:outline-offset-2 web:outline-ink">
         {reasonsFor(judgement, catalogue, format).map((reason) => (
           <Text key={reason}>{reason}</Text>
         ))}
