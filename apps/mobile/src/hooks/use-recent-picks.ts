@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useRuntime } from './use-runtime';
 import { useUserData } from './use-user-data';
 
@@ -8,12 +9,17 @@ export function useRecentPicks(gameId: string) {
   const { store } = useRuntime();
   const recent = useUserData((data) => idsIn(data.recentPicks, gameId));
 
-  function remember(itemId: string) {
-    void store.update(({ recentPicks }) => {
-      const others = idsIn(recentPicks, gameId).filter((id) => id !== itemId);
-      return { recentPicks: { ...recentPicks, [gameId]: [itemId, ...others].slice(0, MOST_KEPT) } };
-    });
-  }
+  const remember = useCallback(
+    (itemId: string) => {
+      void store.update(({ recentPicks }) => {
+        const others = idsIn(recentPicks, gameId).filter((id) => id !== itemId);
+        return {
+          recentPicks: { ...recentPicks, [gameId]: [itemId, ...others].slice(0, MOST_KEPT) },
+        };
+      });
+    },
+    [store, gameId],
+  );
   return { recent, remember };
 }
 

@@ -1,7 +1,9 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
-export const searchFor = async (text) =>
+export async function searchFor(text) {
   fireEvent.changeText(await screen.findByLabelText('Search items'), text);
+  await act(() => new Promise((done) => setTimeout(done)));
+}
 
 export const choose = (name) => fireEvent.press(screen.getByRole('radio', { name }));
 

@@ -1,24 +1,13 @@
 import { MAX_QUERY_LENGTH, type Catalogue, type Item } from '@evenhand/contracts';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
-import { Platform, View, type TextInput } from 'react-native';
-import { TabList } from '@/components/shell/tab-screen';
+import { useCallback, useRef } from 'react';
+import { View, type TextInput } from 'react-native';
 import { SearchField } from '@/components/ui/search-field';
-import { SheetList } from '@/components/ui/sheet';
 import { useNow } from '@/hooks/use-now';
 import { useSlashKey } from '@/hooks/use-slash-key';
-import { ItemRow } from './item-row';
-import { NoItems } from './no-items';
-import { isFamilyRow, itemOfRow, type Row } from './rows';
-import { RowsLabel } from './rows-label';
-import { Shelves } from './shelves';
+import { ItemList } from './item-list';
+import { rowKeys } from './row-keys';
+import { itemOfRow } from './rows';
 import { useFinder, type Purpose } from './use-finder';
-import { useRowKeys } from './use-row-keys';
-
-const LAYOUTS = {
-  'look-up': { Rows: TabList<Row>, shelves: ['all', 'rising', 'falling'] },
-  pick: { Rows: SheetList<Row>, shelves: ['all', 'mine'] },
-} as const;
 
 interface ItemFinderProps {
   catalogue: Catalogue;
@@ -31,31 +20,22 @@ interface ItemFinderProps {
 }
 
 /** A search field over a game's items, which browses them until something is typed. */
-export function ItemFinder(props: ItemFinderProps) {
-  const { catalogue, purpose, onPick, inView, quantities, selectedFamilyId } = props;
-  const { Rows, shelves } = LAYOUTS[purpose];
-  const { query, shelf, order, rows, searching, show, notePick } = useFinder(catalogue, purpose);
+export function ItemFinder({ catalogue, purpose, onPick, inView, ...marks }: ItemFinderProps) {
+  const { typed, drawn, show, notePick } = useFinder(catalogue, purpose);
   const now = useNow();
   const field = useRef<TextInput>(null);
-  const list = useRef<FlashListRef<Row>>(null);
 
-  function pick(item: Item | undefined) {
-    if (!item) return;
-    if (purpose === 'pick' && searching) field.current?.focus();
-    notePick(item);
-    onPick(item);
-  }
-
-  const { active, fieldProps } = useRowKeys({
-    rows,
-    startsOnFirst: searching,
-    onMove: (index) => void list.current?.scrollToIndex({ index, viewPosition: 0.5 }),
-    onPick: (row) => pick(itemOfRow(catalogue, row, now)),
-  });
+  const typesOn = purpose === 'pick' && drawn.searching;
+  const pick = useCallback(
+    (item: Item | undefined) => {
+      if (!item) return;
+      if (typesOn) field.current?.focus();
+      notePick(item);
+      onPick(item);
+    },
+    [typesOn, notePick, onPick],
+  );
   useSlashKey(() => field.current?.focus(), inView);
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, shelf]);
 
   return (
     <View className="flex-1">
@@ -65,39 +45,19 @@ export function ItemFinder(props: ItemFinderProps) {
         placeholder="Name or nickname"
         autoFocus={purpose === 'pick'}
         maxLength={MAX_QUERY_LENGTH}
-        value={query}
-        onChangeText={(text) => show({ query: text })}
+        value={typed.query}
+        onChangeText={(query) => show({ query })}
         className="mx-4"
-        {...fieldProps}
+        {...rowKeys(typed, show, (row) => pick(itemOfRow(catalogue, row, now)))}
       />
-      <View className={searching ? 'hidden' : undefined}>
-        <Shelves
-          catalogue={catalogue}
-          first={shelves}
-          value={shelf}
-          onChange={(to) => show({ shelf: to })}
-        />
-      </View>
-      <Rows
-        ref={list}
-        data={rows}
-        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-        ListEmptyComponent={<NoItems query={query.trim()} shelf={shelf} />}
-        renderItem={({ item: row, index }) =>
-          isFamilyRow(row) ? (
-            <ItemRow
-              catalogue={catalogue}
-              row={row}
-              now={now}
-              active={index === active}
-              selected={row.family.id === selectedFamilyId}
-              quantities={quantities}
-              onPick={pick}
-            />
-          ) : (
-            <RowsLabel row={row} order={order} onOrder={(to) => show({ order: to })} />
-          )
-        }
+      <ItemList
+        catalogue={catalogue}
+        purpose={purpose}
+        listing={drawn}
+        now={now}
+        onShow={show}
+        onPick={pick}
+        {...marks}
       />
     </View>
   );

@@ -7,39 +7,43 @@ import { Price } from '@/components/price/price';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
-import { itemOfRow, type FamilyRow } from './rows';
+import type { FamilyRow } from './rows';
 import { sentenceCase } from './sentence-case';
 
-interface ItemRowProps {
+interface ItemRowProps extends Omit<FamilyRow, 'family' | 'item'> {
   catalogue: Catalogue;
-  row: FamilyRow;
+  itemId: string;
   now: number;
-  /** The row that Enter would pick. */
   active: boolean;
   /** Its detail stands beside the list. */
   selected: boolean;
-  quantities: ReadonlyMap<string, number> | undefined;
+  /** How many of it the picker has added. */
+  added: number | undefined;
   onPick: (item: Item) => void;
 }
 
 export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
-  const { catalogue, row, now, active, selected, quantities, onPick } = props;
-  const item = itemOfRow(catalogue, row, now);
-  if (!item) return null;
+  const { catalogue, itemId, now, active, selected, added, showsWeek, onPick } = props;
+  const item = catalogue.item(itemId);
+  const family = item && catalogue.family(item.familyId);
+  if (!family) return null;
   const value = catalogue.value(item.id, now);
-  const added = quantities?.get(item.id);
   return (
     <ListRow
       testID="item-row"
       title={item.name}
       detail={
-        row.showsWeek ? <ChangeText pct={value.change7d?.pct} /> : describe(row, value.disputed)
+        showsWeek ? (
+          <ChangeText pct={value.change7d?.pct} />
+        ) : (
+          describe({ ...props, family }, value.disputed)
+        )
       }
       leading={
         added ? (
           <AddedTile count={added} />
         ) : (
-          <ItemTile name={row.family.name} imageUrl={item.imageUrl} />
+          <ItemTile name={family.name} imageUrl={item.imageUrl} />
         )
       }
       trailing={<Price value={value} now={now} className="max-w-[45%]" />}

@@ -45,9 +45,7 @@ export function searchRows(catalogue: Catalogue, query: string): Row[] {
   return section(title, hits);
 }
 
-export interface Browsing {
-  shelf: Shelf;
-  order: ValueOrder;
+interface Featured {
   recent: readonly string[];
   owned: readonly InventoryEntry[];
   wanted: readonly InventoryEntry[];
@@ -56,8 +54,9 @@ export interface Browsing {
 
 const TRENDS_AT_A_GLANCE = 3;
 
-export function browseRows(catalogue: Catalogue, browsing: Browsing, now: number): Row[] {
-  const { shelf, order, recent, owned, wanted, trends } = browsing;
+/** The rows that come before those by value. */
+export function featuredRows(catalogue: Catalogue, shelf: Shelf, featured: Featured): Row[] {
+  const { recent, owned, wanted, trends } = featured;
   const about = (itemId: string, extra?: Partial<FamilyRow>) => {
     const item = catalogue.item(itemId);
     const family = item && catalogue.family(item.familyId);
@@ -75,24 +74,21 @@ export function browseRows(catalogue: Catalogue, browsing: Browsing, now: number
       way === 'rising' ? 'Rising this week' : 'Falling this week',
       trends[way].slice(0, most).flatMap((id) => about(id, { showsWeek: true })),
     );
-  const byValue = (category: string | null) =>
-    section(
-      category ?? 'All items',
-      browseFamilies(catalogue, { category, order }, now).map((family) => ({ family })),
-      true,
-    );
 
   if (shelf === 'mine') return [...held('Owned', owned), ...held('Wanted', wanted)];
   if (shelf === 'rising' || shelf === 'falling') return moved(shelf);
-  if (shelf !== 'all') return byValue(shelf.slice('category:'.length));
+  if (shelf !== 'all') return [];
   return section(
     'Recent',
     recent.flatMap((id) => about(id)),
-  ).concat(
-    moved('rising', TRENDS_AT_A_GLANCE),
-    moved('falling', TRENDS_AT_A_GLANCE),
-    byValue(null),
-  );
+  ).concat(moved('rising', TRENDS_AT_A_GLANCE), moved('falling', TRENDS_AT_A_GLANCE));
+}
+
+export function rowsByValue(catalogue: Catalogue, shelf: Shelf, order: ValueOrder, now: number) {
+  const category = shelf.startsWith('category:') ? shelf.slice('category:'.length) : null;
+  if (category === null && shelf !== 'all') return [];
+  const rows = browseFamilies(catalogue, { category, order }, now).map((family) => ({ family }));
+  return section(category ?? 'All items', rows, true);
 }
 
 const section = (title: string, rows: FamilyRow[], sortable = false): Row[] =>

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import type { Shelf } from './rows';
 import { sentenceCase } from './sentence-case';
+import type { Show } from './use-finder';
 
 const LABELS = { all: 'All', mine: 'My stuff', rising: 'Rising', falling: 'Falling' };
 
@@ -12,13 +13,13 @@ interface ShelvesProps {
   /** The shelves that come before the game's categories. */
   first: readonly (keyof typeof LABELS)[];
   value: Shelf;
-  onChange: (shelf: Shelf) => void;
+  onShow: Show;
 }
 
-export const Shelves = memo(function Shelves({ catalogue, first, value, onChange }: ShelvesProps) {
+export const Shelves = memo(function Shelves({ catalogue, first, value, onShow }: ShelvesProps) {
   const categories = useMemo(() => categoriesOf(catalogue), [catalogue]);
   const chip = (shelf: Shelf, label: string) => (
-    <Chip key={shelf} label={label} selected={shelf === value} onPress={() => onChange(shelf)} />
+    <Chip key={shelf} label={label} selected={shelf === value} onPress={() => onShow({ shelf })} />
   );
   return (
     <View role="radiogroup" aria-label="Browse" className="pt-2">
