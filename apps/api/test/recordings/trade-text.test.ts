@@ -11,11 +11,12 @@ const SEEDS = (process.env.TRADE_TEXT_SEEDS ?? '1,2,3').split(',').map(Number);
 
 let service, adoptMe, bloxFruits, now;
 
+const load = (file, game, source) =>
+  service.curator('import', file, '--game', game, '--source', source);
+
 beforeAll(async () => {
   service = await startService();
   now = service.clock.now;
-  const load = (file, game, source) =>
-    service.curator('import', file, '--game', game, '--source', source);
   await load(recording('adopt-me/elvebredd/2027-01-02T0016Z.json'), 'adopt-me', 'elvebredd');
   await load(recording('adopt-me/amvgg/2027-01-02T1516Z.json'), 'adopt-me', 'amvgg');
 
@@ -72,8 +73,13 @@ test('reads the trades that the guide gives as examples', () => {
   ]);
 });
 
-test('every real item is found by its full name, and its shared text reads back', () => {
-  const lost = [adoptMe, bloxFruits].flatMap((catalogue) =>
+test('every real item is found by its full name, and its shared text reads back', async () => {
+  await load(recording('ps99/biggames/rap-2026-08-23.json'), 'pet-simulator-99', 'biggames');
+  await load(recording('mm2/mm2values/history-2026-12.csv'), 'murder-mystery-2', 'history');
+  const others = await Promise.all(
+    ['pet-simulator-99', 'murder-mystery-2'].map((id) => loadCatalogue(service.ctx, id)),
+  );
+  const lost = [adoptMe, bloxFruits, ...others].flatMap((catalogue) =>
     catalogue.names
       .flatMap((_, at) => catalogue.forms(catalogue.familyAt(at).id))
       .filter((item, at) => {

@@ -28,16 +28,22 @@ const formSpellings = onceFor((axes: readonly FormAxis[]) =>
     .sort((a, b) => b.key.length - a.key.length),
 );
 
-const MOST_FORM_WORDS = 5;
+const FORM_WORD_COUNTS = [1, 2, 3, 4, 5, 6, 7];
 
-/** The words as a bare name, then every way to take a form off either end of them. */
+/** The words as a bare name, then every way to take a form off their ends. */
 export function readingsOf(axes: readonly FormAxis[], words: string[]): Reading[] {
   const readings: Reading[] = [{ name: words, optionIds: [], formFollows: false }];
-  for (let count = 1; count < words.length && count <= MOST_FORM_WORDS; count += 1) {
-    const before = readOptions(axes, words.slice(0, count).join(''));
-    if (before) readings.push({ name: words.slice(count), optionIds: before, formFollows: false });
-    const after = readOptions(axes, words.slice(-count).join(''));
-    if (after) readings.push({ name: words.slice(0, -count), optionIds: after, formFollows: true });
+  const add = (before: number, after: number) => {
+    const end = words.length - after;
+    const optionIds = readOptions(axes, [...words.slice(0, before), ...words.slice(end)].join(''));
+    if (optionIds)
+      readings.push({ name: words.slice(before, end), optionIds, formFollows: after > 0 });
+    return optionIds !== null;
+  };
+  const counts = FORM_WORD_COUNTS.slice(0, words.length - 1);
+  const leading = counts.filter((count) => add(count, 0));
+  for (const after of counts.filter((count) => add(0, count))) {
+    for (const before of leading) if (before + after < words.length) add(before, after);
   }
   return readings;
 }

@@ -33,6 +33,7 @@ describe('fills in', () => {
     ['i give owl you give crow', 'Owl > Crow'],
     ['You get: crow\nYou give: owl', 'Owl > Crow'],
     ['a dough for an owl', 'Dough > Owl'],
+    ['neon owl fr for mega crow no potion', 'Neon Fly Ride Owl > Mega Crow'],
     ['owl->crow', 'Owl > Crow'],
     ['owl 4 crow', 'Owl > Crow'],
     ['owl + 4 crows for two puppies', 'Owl; Crow *4 > Puppy *2'],

@@ -4,9 +4,9 @@ import { View, type TextInput } from 'react-native';
 import { SearchField } from '@/components/ui/search-field';
 import { useNow } from '@/hooks/use-now';
 import { useSlashKey } from '@/hooks/use-slash-key';
+import { arrowKeys } from './arrow-keys';
 import { ItemList } from './item-list';
-import { rowKeys } from './row-keys';
-import { itemOfRow } from './rows';
+import { isFamilyRow, itemOfRow } from './rows';
 import { useFinder, type Purpose } from './use-finder';
 
 interface ItemFinderProps {
@@ -35,6 +35,7 @@ export function ItemFinder({ catalogue, purpose, onPick, inView, ...marks }: Ite
     },
     [typesOn, notePick, onPick],
   );
+  const activeRow = typed.rows[typed.active];
   useSlashKey(() => field.current?.focus(), inView);
 
   return (
@@ -47,8 +48,9 @@ export function ItemFinder({ catalogue, purpose, onPick, inView, ...marks }: Ite
         maxLength={MAX_QUERY_LENGTH}
         value={typed.query}
         onChangeText={(query) => show({ query })}
-        className="mx-4"
-        {...rowKeys(typed, show, (row) => pick(itemOfRow(catalogue, row, now)))}
+        className="mx-4 mb-2"
+        onSubmitEditing={() => isFamilyRow(activeRow) && pick(itemOfRow(catalogue, activeRow, now))}
+        {...arrowKeys(typed, show)}
       />
       <ItemList
         catalogue={catalogue}

@@ -22,7 +22,7 @@ export const Shelves = memo(function Shelves({ catalogue, first, value, onShow }
     <Chip key={shelf} label={label} selected={shelf === value} onPress={() => onShow({ shelf })} />
   );
   return (
-    <View role="radiogroup" aria-label="Browse" className="pt-2">
+    <View role="radiogroup" aria-label="Browse">
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"

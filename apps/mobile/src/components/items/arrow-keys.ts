@@ -1,20 +1,12 @@
 import { Platform, type TextInputProps } from 'react-native';
-import { isFamilyRow, type FamilyRow } from './rows';
+import { isFamilyRow } from './rows';
 import type { Listing, Show } from './use-finder';
 
-/** In a browser, the arrows move through the rows and Enter picks, while the field keeps focus. */
-export function rowKeys(
-  { rows, active }: Listing,
-  show: Show,
-  onPick: (row: FamilyRow) => void,
-): TextInputProps {
+/** In a browser, the arrows move through the rows while the field keeps focus. */
+export function arrowKeys({ rows, active }: Listing, show: Show): TextInputProps {
   if (Platform.OS !== 'web') return {};
   return {
     blurOnSubmit: false,
-    onSubmitEditing() {
-      const row = rows[active];
-      if (isFamilyRow(row)) onPick(row);
-    },
     onKeyPress(event) {
       const step = { ArrowDown: 1, ArrowUp: -1 }[event.nativeEvent.key];
       if (!step) return;
