@@ -34,6 +34,8 @@ describe('fills in', () => {
     ['You get: crow\nYou give: owl', 'Owl > Crow'],
     ['a dough for an owl', 'Dough > Owl'],
     ['neon owl fr for mega crow no potion', 'Neon Fly Ride Owl > Mega Crow'],
+    ['me: owl 4 crows them: goat', 'Owl; Crow *4 > Goat'],
+    ['should i give my owl 4 their crow', 'Owl > Crow'],
     ['owl->crow', 'Owl > Crow'],
     ['owl 4 crow', 'Owl > Crow'],
     ['owl + 4 crows for two puppies', 'Owl; Crow *4 > Puppy *2'],

@@ -63,10 +63,13 @@ export function tokenize(text: string, isName: (word: string) => boolean): Token
   return tokens.some(({ role }) => role === 'divider') ? tokens : withFourAsFor(tokens);
 }
 
-/** "owl 4 crow", as against "owl + 4 crows". */
+/** "owl 4 crow", as against "owl + 4 crows" or "me: owl 4 crows them: goat". */
 function withFourAsFor(tokens: Token[]): Token[] {
-  const four = tokens.find(
+  const four = tokens.findIndex(
     ({ word }, at) => word === '4' && tokens[at - 1]?.role === null && tokens[at + 1]?.word,
   );
-  return tokens.map((token) => (token === four ? { ...token, role: 'divider' } : token));
+  const names = (...roles: Token['role'][]) =>
+    tokens.some(({ role }, at) => at !== four + 1 && roles.includes(role));
+  if (names('me', 'mine') && names('them', 'theirs', 'gets')) return tokens;
+  return tokens.map((token, at) => (at === four ? { ...token, role: 'divider' } : token));
 }

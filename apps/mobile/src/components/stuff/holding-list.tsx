@@ -1,6 +1,6 @@
 import type { Catalogue, EntryKind, Holding, PricedHolding } from '@evenhand/contracts';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { TabList, TabScroll } from '@/components/shell/tab-screen';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -8,6 +8,7 @@ import { usePricedHoldings } from '@/hooks/use-holdings';
 import { useNow } from '@/hooks/use-now';
 import { useWide } from '@/hooks/use-wide';
 import { filterHoldings, type HoldingOrder, sortHoldings } from '@/lib/holding-order';
+import { useTrailing } from '@/hooks/use-trailing';
 import { EditSheet } from './edit-sheet';
 import { HoldingRow } from './holding-row';
 import { ListTools } from './list-tools';
@@ -36,7 +37,7 @@ export function HoldingList({ catalogue, kind, holdings }: HoldingListProps) {
 
   const priced = usePricedHoldings(catalogue, holdings, now);
   const sorted = useMemo(() => sortHoldings(priced, order), [priced, order]);
-  const typed = useDeferredValue(query);
+  const typed = useTrailing(query);
   const shown = useMemo(() => filterHoldings(sorted, typed), [sorted, typed]);
 
   const renderRow = useCallback(
