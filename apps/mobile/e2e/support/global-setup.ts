@@ -39,6 +39,9 @@ export default async function startServers() {
     samples: false,
     // Every test's phone has the same address.
     settings: { REPORTS_PER_MINUTE: '10000', ACCOUNT_REQUESTS_PER_MINUTE: '10000' },
+  }).catch(async (error) => {
+    await database.drop();
+    throw error;
   });
 
   return async () => {

@@ -1,4 +1,4 @@
-import type { Catalogue, SourceValue } from '@evenhand/contracts';
+import { startOfUtcDay, type Catalogue, type SourceValue } from '@evenhand/contracts';
 import { useEffect } from 'react';
 import { useCatalogue, useItemValues } from './use-game-data';
 
@@ -30,5 +30,9 @@ export function useItemPrice(catalogue: Catalogue, itemId: string, now: number) 
     const more = detail?.sources.find(({ sourceId }) => sourceId === source.sourceId);
     return more ? { ...source, listedValue: more.listedValue, changedAt: more.changedAt } : source;
   });
-  return { value, sources, change30d: detail?.change30d ?? null };
+  // A reply saved on an earlier day measured its 30 days up to that day.
+  const current = detail?.sources.some(
+    ({ measuredAt }) => Date.parse(measuredAt) >= startOfUtcDay(now),
+  );
+  return { value, sources, change30d: detail && current ? detail.change30d : null };
 }

@@ -34,8 +34,6 @@ export function createFormat(locale: Locale, uses24hourClock: boolean | null = n
     ...numberFormat({ decimal, group }),
     /** 4:05 PM */
     time,
-    /** Jan 2 */
-    date: writer(day),
     /** Jan 2, 4:05 PM */
     dateTime,
     /** A day of the curve, which is the same day in every time zone. */

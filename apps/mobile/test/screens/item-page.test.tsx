@@ -89,6 +89,17 @@ test("the table gives each list's own figure, demand and last change, and marks 
   expect(openBrowserAsync.mock.calls).toEqual([['https://north.example/']]);
 });
 
+test('a 30-day change worked out on an earlier day is not shown', async () => {
+  const backend = createStandInBackend();
+  const reply = await backend.itemValues(ITEMS.tortoise);
+  reply.sources[0].listedValue = 2;
+  backend.itemValues = async () => ({ ...reply, change30d: { abs: 25, pct: 50, from: 50 } });
+
+  await openItem(ITEMS.tortoise, { backend });
+  await screen.findByText("2 in the list's own unit");
+  expect(screen.getByTestId('change-30 days')).toHaveTextContent('30 days—');
+});
+
 test('a saved catalogue that the server has moved on from is read again', async () => {
   const { device, runtime, unmount } = await renderApp('/');
   await screen.findByRole('button', { name: 'Add to You give' });

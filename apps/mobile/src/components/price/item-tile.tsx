@@ -13,7 +13,7 @@ interface ItemTileProps {
 }
 
 /** An item's picture. Its monogram stands in until the picture loads, or if it never does. */
-export function ItemTile({ name, imageUrl, size = 40 }: ItemTileProps) {
+export const ItemTile = memo(function ItemTile({ name, imageUrl, size = 40 }: ItemTileProps) {
   const [loadedUrl, setLoadedUrl] = useState('');
   return (
     <View
@@ -44,4 +44,4 @@ export function ItemTile({ name, imageUrl, size = 40 }: ItemTileProps) {
       ) : null}
     </View>
   );
-}
+});

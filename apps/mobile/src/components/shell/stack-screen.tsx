@@ -12,15 +12,13 @@ const FOOT = 24;
 
 interface StackScreenProps {
   title: string;
-  /** Turn off for content that scrolls by itself. */
-  scroll?: boolean;
   /** Turn off where there is nothing to go back to. */
   header?: boolean;
   children?: ReactNode;
 }
 
 /** A screen above the tabs, with a way back. Its content has no gutters. */
-export function StackScreen({ title, scroll = true, header = true, children }: StackScreenProps) {
+export function StackScreen({ title, header = true, children }: StackScreenProps) {
   const { bottom } = useSafeAreaInsets();
   return (
     <ScreenFrame title={title} className="max-w-column">
@@ -32,18 +30,13 @@ export function StackScreen({ title, scroll = true, header = true, children }: S
           </Heading>
         </View>
       )}
-      {scroll ? (
-        <FormScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom + FOOT }}
-        >
-          {children}
-        </FormScrollView>
-      ) : (
-        <View className="flex-1" style={{ paddingBottom: bottom }}>
-          {children}
-        </View>
-      )}
+
+      <FormScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom + FOOT }}
+      >
+        {children}
+      </FormScrollView>
     </ScreenFrame>
   );
 }

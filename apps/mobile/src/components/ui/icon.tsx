@@ -13,11 +13,16 @@ interface IconProps {
 }
 
 /** Icons are never spoken: the words beside one, or its button's label, carry the meaning. */
-export function Icon({ icon: Drawing, size = 20, tone = 'ink', weight = 'regular' }: IconProps) {
+export const Icon = memo(function Icon({
+  icon: Drawing,
+  size = 20,
+  tone = 'ink',
+  weight = 'regular',
+}: IconProps) {
   const palette = usePalette();
   return (
     <View aria-hidden>
       <Drawing size={size} color={palette[tone]} weight={weight} />
     </View>
   );
-}
+});

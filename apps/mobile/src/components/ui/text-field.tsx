@@ -5,12 +5,10 @@ import { Text } from './text';
 
 interface TextFieldProps extends InputProps {
   label: string;
-  hint?: string;
   error?: string | null;
 }
 
-export function TextField({ label, hint, error, className, ...props }: TextFieldProps) {
-  const note = error ?? hint;
+export function TextField({ label, error, className, ...props }: TextFieldProps) {
   return (
     <View className="gap-2">
       <Text variant="label" tone="muted" aria-hidden>
@@ -28,9 +26,9 @@ export function TextField({ label, hint, error, className, ...props }: TextField
         )}
         {...props}
       />
-      {note ? (
-        <Text variant="small" tone={error ? 'loss' : 'muted'} role={error ? 'alert' : undefined}>
-          {note}
+      {error ? (
+        <Text variant="small" tone="loss" role="alert">
+          {error}
         </Text>
       ) : null}
     </View>

@@ -4,7 +4,14 @@ import { textVariants, type TextVariants } from './text.variants';
 
 export type TextProps = NativeTextProps & TextVariants;
 
-export function Text({ variant, tone, bold, mono, className, ...props }: TextProps) {
+export const Text = memo(function Text({
+  variant,
+  tone,
+  bold,
+  mono,
+  className,
+  ...props
+}: TextProps) {
   return (
     <NativeText
       maxFontSizeMultiplier={2}
@@ -12,4 +19,4 @@ export function Text({ variant, tone, bold, mono, className, ...props }: TextPro
       {...props}
     />
   );
-}
+});
