@@ -1,4 +1,5 @@
 import type { Icon as Glyph, IconWeight } from 'phosphor-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
 import type { Tone } from './text.variants';

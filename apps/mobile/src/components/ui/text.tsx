@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { cn } from '@/lib/cn';
 import { textVariants, type TextVariants } from './text.variants';
