@@ -7,7 +7,11 @@ const UNSAFE = /(?!\n)[\p{Cc}\p{Bidi_Control}]/gu;
 export const inert = (text: string): string =>
   text.replace(UNSAFE, (char) => `\\u${char.charCodeAt(0).toString(16).padStart(4, '0')}`);
 
-export type Cell = string | number | null | undefined;
+/** Joins lines, and leaves out those that don't apply. */
+export const lines = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join('\n');
+
+type Cell = string | number | null | undefined;
 
 export function table(head: string[], rows: Cell[][]): string {
   if (rows.length === 0) return 'Nothing to show.';

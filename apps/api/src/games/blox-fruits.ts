@@ -20,6 +20,13 @@ const GAMERSBERG = {
   terms: termsUnknown('gamersberg.com'),
 };
 
+const FRUITS = [
+  'Rocket Spin Blade Spring Bomb Smoke Spike Flame Ice Sand Dark Eagle Diamond Light Rubber Ghost',
+  'Magma Quake Buddha Love Creation Spider Sound Phoenix Portal Lightning Pain Blizzard Gravity',
+  'Mammoth T-Rex Dough Shadow Venom Gas Spirit Tiger Yeti Kitsune Control Dragon',
+].flatMap((line) => line.split(' '));
+const DEALER = { currency: 'Beli', offsetMinutes: 0, sells: FRUITS };
+
 export const bloxFruits: GameDefinition = {
   id: 'blox-fruits',
   name: 'Blox Fruits',
@@ -38,20 +45,8 @@ export const bloxFruits: GameDefinition = {
     },
   ],
   shops: [
-    {
-      id: 'normal',
-      name: 'Normal dealer',
-      currency: 'Beli',
-      rotationMinutes: 240,
-      offsetMinutes: 0,
-    },
-    {
-      id: 'mirage',
-      name: 'Mirage dealer',
-      currency: 'Beli',
-      rotationMinutes: 120,
-      offsetMinutes: 0,
-    },
+    { ...DEALER, id: 'normal', name: 'Normal dealer', rotationMinutes: 240 },
+    { ...DEALER, id: 'mirage', name: 'Mirage dealer', rotationMinutes: 120 },
   ],
   lists: [
     {

@@ -25,6 +25,8 @@ export interface ShopDefinition {
   rotationMinutes: number;
   /** Minutes after 00:00 UTC at which a rotation starts. */
   offsetMinutes: number;
+  /** The wares that it starts with, so that one which has not been seen yet can take a bell. */
+  sells?: string[];
 }
 
 export interface GameDefinition {

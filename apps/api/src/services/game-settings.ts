@@ -6,6 +6,7 @@ import { families } from '../db/schema/items';
 import { Problem } from '../lib/problem';
 import {
   changeGame,
+  definitionOf,
   describeGame,
   ensureGame,
   findGame,
@@ -28,7 +29,7 @@ export function addGame(
     if (await findGame(ctx, id)) {
       throw new Problem('conflict', `There is a game "${id}" already. Change it with "games set".`);
     }
-    if (!ctx.definitions.some((definition) => definition.id === id)) {
+    if (!definitionOf(ctx, id)) {
       await ctx.db.insert(games).values({
         id,
         name: settings.name,

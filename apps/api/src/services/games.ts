@@ -1,18 +1,23 @@
-import { Slug, type Game } from '@evenhand/contracts';
+import { foldName, Slug, type Game } from '@evenhand/contracts';
 import { eq, sql, TransactionRollbackError } from 'drizzle-orm';
 import type { Context } from '../context';
 import { announceChange } from '../db/changes';
+import type { Database } from '../db/client';
 import { games, type GameRow } from '../db/schema/games';
-import { shops } from '../db/schema/shops';
+import { shops, wares } from '../db/schema/shops';
 import { sources } from '../db/schema/sources';
 import type { GameDefinition } from '../games/definition';
 import { Problem } from '../lib/problem';
 
 export function requireSlug(id: string, what: string): void {
   const [fault] = Slug.safeParse(id).error?.issues ?? [];
-  if (fault)
+  if (fault) {
     throw new Problem('invalid', `"${id}" cannot be the id of a ${what}. ${fault.message}.`);
+  }
 }
+
+export const definitionOf = (ctx: Context, id: string): GameDefinition | undefined =>
+  ctx.definitions.find((definition) => definition.id === id);
 
 export async function findGame(ctx: Context, id: string): Promise<GameRow | undefined> {
   if (!Slug.safeParse(id).success) return undefined;
@@ -22,13 +27,14 @@ export async function findGame(ctx: Context, id: string): Promise<GameRow | unde
 
 export async function requireGame(ctx: Context, id: string): Promise<GameRow> {
   const game = await findGame(ctx, id);
-  if (!game) throw new Problem('not_found', `There is no game "${id}".`);
-  return game;
+  if (game) return game;
+  const name = definitionOf(ctx, id)?.name;
+  throw new Problem('not_found', name ? `${name} has no data yet.` : `There is no game "${id}".`);
 }
 
 /** The game, created from its definition if need be, with any list that the definition gained. */
 export async function ensureGame(ctx: Context, id: string): Promise<GameRow> {
-  const definition = ctx.definitions.find((each) => each.id === id);
+  const definition = definitionOf(ctx, id);
   const game = (await findGame(ctx, id)) ?? (definition && (await createDefined(ctx, definition)));
   if (!game) {
     throw new Problem('not_found', `There is no game "${id}". Add it first with "games add".`);
@@ -38,17 +44,30 @@ export async function ensureGame(ctx: Context, id: string): Promise<GameRow> {
 }
 
 async function createDefined(ctx: Context, definition: GameDefinition): Promise<GameRow> {
-  const { shops: definedShops, lists, nicknames, ...settings } = definition;
+  const { shops: _shops, lists, nicknames, ...settings } = definition;
   await ctx.db.transaction(async (tx) => {
     const updatedAt = new Date(ctx.now());
     await tx
       .insert(games)
       .values({ ...settings, updatedAt })
       .onConflictDoNothing();
-    const rows = definedShops.map((shop, position) => ({ ...shop, gameId: settings.id, position }));
-    if (rows.length > 0) await tx.insert(shops).values(rows).onConflictDoNothing();
+    await addDefinedShops(tx, definition);
   });
   return requireGame(ctx, definition.id);
+}
+
+async function addDefinedShops(db: Database, { id: gameId, shops: defined }: GameDefinition) {
+  for (const [position, { sells = [], ...shop }] of defined.entries()) {
+    const [added] = await db
+      .insert(shops)
+      .values({ ...shop, gameId, position })
+      .onConflictDoNothing()
+      .returning({ shopKey: shops.key });
+    if (!added || sells.length === 0) continue;
+    await db
+      .insert(wares)
+      .values(sells.map((name) => ({ ...added, name, nameKey: foldName(name) })));
+  }
 }
 
 async function addDefinedLists(ctx: Context, { id: gameId, lists }: GameDefinition) {

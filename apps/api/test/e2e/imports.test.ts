@@ -13,6 +13,7 @@ describe('a bad reading changes nothing', () => {
   test.each([
     ['{}', /./],
     ['name,value\nOwl,1\nCrow,lots', /Row 3/],
+    ['name,value\nOwl,1\nCrow,2\nOWL,3', /Row 4.*row 2 gives it another price/],
     ['name,value,measured_at\nOwl,1,2027-01-03', /Row 2.*in the future/],
   ])('%j', async (text, message) => {
     await game.read('a', { Owl: 100 });
@@ -151,6 +152,19 @@ describe('undo', () => {
     await expect(game.imports('undo', id)).rejects.toThrow('is undone');
   });
 
+  test('takes back the form options that it added, unless another list has used them since', async () => {
+    const labels = async () =>
+      (await game.catalogue()).game.formAxes.flatMap(({ options }) =>
+        options.map(({ label }) => label),
+      );
+    await game.imports('undo', (await game.sheet('a', 'name,form,value\nOwl,Goldn,1')).id);
+    expect(await labels()).toEqual([]);
+    const { id } = await game.sheet('a', 'name,form,value\nOwl,Goldn,1\nOwl,Neon,2');
+    await game.sheet('b', 'name,form,value\nCrow,Neon,3');
+    await game.imports('undo', id);
+    expect([await labels(), await game.consensus('neon crow')]).toEqual([['Normal', 'Neon'], 3]);
+  });
+
   test('of an earlier import names the later ones, and takes them along only when asked', async () => {
     await game.read('a', { Owl: 100 });
     const before = await snapshot();
@@ -177,9 +191,13 @@ describe('undo', () => {
   });
 });
 
-test('a defined list takes a spreadsheet only when told that it is one', async () => {
+test('a defined list takes a CSV file as a spreadsheet, and JSON only when told that it is one', async () => {
   game.id = 'murder-mystery-2';
-  await expect(game.sheet('mm2values', 'name,value\nSeer,3')).rejects.toThrow('Cannot read');
-  await game.sheet('mm2values', 'name,value\nSeer,3', '--sheet');
+  await game.sheet('mm2values', 'name,value\nSeer,3');
   expect(await game.consensus('seer')).toBe(3);
+  const file = game.service.file('sheet.json', '[{"name":"Seer","value":4}]');
+  const importJson = (...flags) => game.curator('import', file, '--source', 'mm2values', ...flags);
+  await expect(importJson()).rejects.toThrow('Cannot read');
+  await importJson('--sheet');
+  expect(await game.consensus('seer')).toBe(4);
 });

@@ -1,29 +1,19 @@
-import { DAY, qualifiedName } from '@evenhand/contracts';
+import { DAY } from '@evenhand/contracts';
 import { describe, expect, test } from 'vitest';
 import { useGame } from '../support/values';
 
 const game = useGame();
+const { prices } = game;
 const unmatched = () => game.curator('items', 'unmatched');
-
-/** Every item's figures, by the name that users see. */
-async function prices() {
-  const catalogue = await game.catalogue();
-  const items = catalogue.names.flatMap((_, at) => catalogue.forms(catalogue.familyAt(at).id));
-  const figures = ({ id }) =>
-    catalogue
-      .sources(id)
-      .map(({ value }) => value)
-      .sort((a, b) => a - b);
-  return Object.fromEntries(items.map((item) => [qualifiedName(item), figures(item)]));
-}
 
 describe.each([
   ['a', 'b'],
   ['b', 'a'],
 ])('reading %s before %s', (...order) => {
   async function readBoth(sheets) {
-    for (const list of order)
+    for (const list of order) {
       await game.sheet(list, `id,name,category,rarity,value\n${sheets[list]}`);
+    }
     return Object.values(await prices());
   }
 
@@ -74,6 +64,27 @@ describe("a list's own ids", () => {
       item: { name: 'Tiger' },
       yesterdayValue: 100,
     });
+  });
+
+  test('do not carry a polled item to an unlike name until the curator agrees', async () => {
+    await game.read('a', [{ externalId: '1', name: 'Leopard', value: 100 }]);
+    game.wait(DAY);
+    const renamed = [{ externalId: '1', name: 'Tiger', value: 105 }];
+    expect((await game.read('a', renamed)).ambiguous).toBe(1);
+    expect(await prices()).toEqual({ Leopard: [100] });
+    await game.curator('items', 'link', 'a:tiger', 'leopard');
+    await game.read('a', renamed);
+    expect(await game.show('leopard')).toMatchObject({
+      item: { name: 'Tiger' },
+      changeTodayAbs: 5,
+    });
+  });
+
+  test("do not make one year's item the next year's", async () => {
+    await reread('1,Halloween Knife 2019,10', '1,Halloween Knife 2020,900');
+    expect(await unmatched()).toMatchObject([
+      { status: 'ambiguous', name: 'Halloween Knife 2020' },
+    ]);
   });
 
   test('may be renumbered', async () => {
@@ -141,6 +152,20 @@ test('a near name is its own item until it is linked, and its id then leads to t
   await game.read('c', { 'Fly a Pet Potion': 12 });
   expect(await prices()).toEqual({ 'Fly Potion': [10, 11, 12], 'Ride Potion': [5, 5] });
   expect((await game.catalogue()).item(familyId).name).toBe('Fly Potion');
+});
+
+test('a whole sheet that corrects a rarity and a price keeps the item, and a part adds a namesake', async () => {
+  await game.sheet('a', 'name,rarity,value\nBat,rare,10\nSaw,rare,3\nCat,rare,2');
+  await game.sheet('a', 'name,rarity,value\nBat,epic,20\nSaw,rare,3\nCat,rare,2');
+  expect(await prices()).toEqual({ Bat: [20], Saw: [3], Cat: [2] });
+  await game.sheet('a', 'name,rarity,value\nBat,godly,500');
+  expect(await prices()).toMatchObject({ 'Bat (Epic)': [20], 'Bat (Godly)': [500] });
+});
+
+test('a decimal point in a name tells it from another', async () => {
+  await game.read('a', { '1.5x Luck': 10 });
+  await game.read('b', { '15x Luck': 900 });
+  expect(await prices()).toEqual({ '1.5x Luck': [10], '15x Luck': [900] });
 });
 
 test('a wrong join can be split', async () => {

@@ -5,14 +5,12 @@ import { loadNamedListings } from '../../src/services/items/list-records';
 import { loadCatalogue } from '../../src/services/values/catalogue';
 import { recording } from '../support/recordings';
 import { startService } from '../support/service';
+import { itemsOf } from '../support/values';
 
 const ADOPT_ME = {
   elvebredd: 'adopt-me/elvebredd/2027-01-02T0016Z.json',
   amvgg: 'adopt-me/amvgg/2027-01-02T1516Z.json',
 };
-
-const itemsOf = (catalogue) =>
-  catalogue.names.flatMap((_, at) => catalogue.forms(catalogue.familyAt(at).id));
 
 /** A new service for the enclosing tests, with these recordings imported into a game. */
 function withImported(gameId, files) {
@@ -23,8 +21,9 @@ function withImported(gameId, files) {
   };
   beforeAll(async () => {
     game.service = await startService();
-    for (const [source, path] of files)
+    for (const [source, path] of files) {
       await game.curator('import', recording(path), '--source', source);
+    }
     game.catalogue = await loadCatalogue(game.service.ctx, gameId);
   });
   afterAll(() => game.service.stop());
@@ -104,7 +103,7 @@ describe.each([
 
 describe("Murder Mystery 2's December", () => {
   const path = 'mm2/mm2values/history-2026-12.csv';
-  const game = withImported('murder-mystery-2', [['history', path]]);
+  const game = withImported('murder-mystery-2', [['mm2values', path]]);
 
   test('leaves a gap on 2026-12-23', async () => {
     const { itemId } = await game.curator('items', 'show', 'Gingerscope');

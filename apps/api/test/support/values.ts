@@ -1,3 +1,4 @@
+import { qualifiedName } from '@evenhand/contracts';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { importValues } from '../../src/services/imports/import-values';
 import { loadCatalogue } from '../../src/services/values/catalogue';
@@ -11,6 +12,9 @@ export const numbered = (count, price = (value) => value) =>
     name: `Item ${at + 1}`,
     value: price((at + 1) * 10, at),
   }));
+
+export const itemsOf = (catalogue) =>
+  catalogue.names.flatMap((_, at) => catalogue.forms(catalogue.familyAt(at).id));
 
 /** One service for the file, and for each test a new game with the clock at `START`. */
 export function useGame(options = undefined) {
@@ -42,6 +46,18 @@ export function useGame(options = undefined) {
         polled: true,
         ...request,
       });
+    },
+    /** Every item's figures, by the name that users see. */
+    async prices() {
+      const catalogue = await game.catalogue();
+      const figures = ({ id }) =>
+        catalogue
+          .sources(id)
+          .map(({ value }) => value)
+          .sort((a, b) => a - b);
+      return Object.fromEntries(
+        itemsOf(catalogue).map((item) => [qualifiedName(item), figures(item)]),
+      );
     },
     async history(name, days) {
       const { body } = await game.service.get(

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { foldName } from '../core';
-import { columnsOf, TableError, type TableShape } from './table';
+import { columnsByKey, TableError, type TableShape } from './table';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const LINES_SEARCHED = 30;
@@ -16,24 +16,19 @@ export interface CsvHeader<Column extends string> {
 
 /**
  * The header is the first line that names every required column, so titles and Excel's `sep=`
- * line are passed over. The separator is the one that finds most columns in it.
+ * line are passed over.
  */
 export function findHeader<Column extends string>(
   text: string,
   shape: TableShape<Column>,
 ): CsvHeader<Column> {
-  const byKey = new Map(columnsOf(shape).map((column) => [foldName(column), column]));
+  const byKey = columnsByKey(shape);
   let missing = shape.required;
   let end = 0;
 
   for (const [at, line] of text.split('\n', LINES_SEARCHED).entries()) {
     end += line.length + 1;
-    const { separator, columns, named } = SEPARATORS.map((delimiter) => {
-      const [cells = []] = Papa.parse<string[]>(line, { delimiter }).data;
-      const found = cells.map((cell) => byKey.get(foldName(cell)));
-      return { separator: delimiter, columns: found, named: found.filter(Boolean) };
-    }).reduce((best, next) => (next.named.length > best.named.length ? next : best));
-
+    const { separator, columns, named } = splitBest(line, byKey);
     const lacking = shape.required.filter((column) => !named.includes(column));
     if (lacking.length < missing.length) missing = lacking;
     if (lacking.length > 0) continue;
@@ -45,4 +40,14 @@ export function findHeader<Column extends string>(
     `There is no ${missing.map((column) => `"${column}"`).join(' or ')} column. ` +
       `One of the first ${LINES_SEARCHED} rows must name the columns: ${shape.required.join(', ')}.`,
   );
+}
+
+/** Splits a line at the separator that finds most columns in it. */
+function splitBest<Column extends string>(line: string, byKey: Map<string, Column>) {
+  const splits = SEPARATORS.map((separator) => {
+    const [cells = []] = Papa.parse<string[]>(line, { delimiter: separator }).data;
+    const columns = cells.map((cell) => byKey.get(foldName(cell)));
+    return { separator, columns, named: columns.filter(Boolean) };
+  });
+  return splits.reduce((best, next) => (next.named.length > best.named.length ? next : best));
 }

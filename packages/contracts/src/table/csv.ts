@@ -65,8 +65,9 @@ function parseRecords(body: string, header: CsvHeader<string>): CsvRecord[] {
         `Row ${line}: a quotation mark is misplaced or never closed. The file may be cut off.`,
       );
     }
-    if (fields.length > MAX_COLUMNS)
+    if (fields.length > MAX_COLUMNS) {
       throw new TableError(`Row ${line} has over ${MAX_COLUMNS} cells.`);
+    }
     if (fields.some(hasText)) records.push({ line, fields });
   }
   Papa.parse<string[]>(csv, { delimiter: separator, newline: '\n', step });

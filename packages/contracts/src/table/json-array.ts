@@ -1,5 +1,6 @@
 import { foldName } from '../core';
 import {
+  columnsByKey,
   columnsOf,
   MAX_TABLE_ROWS,
   TableError,
@@ -13,7 +14,7 @@ export function readJsonArray<Column extends string>(
   shape: TableShape<Column>,
 ): Table<Column> {
   const columns = columnsOf(shape);
-  const byKey = new Map(columns.map((column) => [foldName(column), column]));
+  const byKey = columnsByKey(shape);
   const blank = Object.fromEntries(columns.map((column) => [column, ''])) as Record<Column, string>;
   const seen = new Set<Column>();
 

@@ -50,16 +50,28 @@ export function settleDecimalMark<Column extends string>(
   }
   const [doubt] = unclear;
   if (!doubt) return comma ? ',' : '.';
-  if (commas.length === 0 && (points.length > 0 || (separator ?? ',') === ',')) return '.';
-  // One slip such as 1,23 must not turn a sheet's thousands into fractions, nor JSON's own
-  // numbers into thousands.
-  const outweighed = separator === null || (separator === ',' && unclear.length > commas.length);
-  if (commas.length > 0 && points.length === 0 && !outweighed) return ',';
+  const mark = weighMarks(points.length, commas.length, unclear.length, separator);
+  if (mark) return mark;
   const beside = commas[0] ? `, given ${show(commas[0])} in row ${commas[0].line}` : '';
   throw new TableError(
     `Row ${doubt.line}: the mark in ${show(doubt)} could separate thousands or decimals${beside}. ` +
       'Leave it out for thousands, or add a 0 after the decimals.',
   );
+}
+
+/** The mark for numbers such as 2,175, from how many others show each mark and how many neither. */
+function weighMarks(
+  points: number,
+  commas: number,
+  unclear: number,
+  separator: string | null,
+): DecimalMark | undefined {
+  const isJson = separator === null;
+  if (commas === 0) return points > 0 || isJson || separator === ',' ? '.' : undefined;
+  // One slip such as 1,23 must not turn a sheet's thousands into fractions, nor JSON's own
+  // numbers into thousands.
+  const mayBeSlips = isJson || (separator === ',' && unclear > commas);
+  return points > 0 || mayBeSlips ? undefined : ',';
 }
 
 function sortByMark<Column extends string>(rows: TableRow<Column>[], column: Column) {

@@ -1,3 +1,5 @@
+import { foldName } from '../core';
+
 /** The columns to read, in lower case. Any others are ignored. */
 export interface TableShape<Column extends string> {
   required: readonly Column[];
@@ -34,6 +36,10 @@ export const columnsOf = <Column extends string>(shape: TableShape<Column>): Col
   ...shape.required,
   ...(shape.optional ?? []),
 ];
+
+/** The columns under their folded names, so that "Image URL" finds `image_url`. */
+export const columnsByKey = <Column extends string>(shape: TableShape<Column>) =>
+  new Map(columnsOf(shape).map((column) => [foldName(column), column]));
 
 /** A cell's text for a message. */
 export const quoteCell = (text: string): string =>

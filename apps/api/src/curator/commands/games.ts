@@ -2,8 +2,7 @@ import type { Game } from '@evenhand/contracts';
 import { InvalidArgumentError, type Command } from 'commander';
 import { Problem } from '../../lib/problem';
 import { addGame, listAllGames, setGame, type GameSettings } from '../../services/game-settings';
-import { tidy } from '../../services/items/names';
-import { countOption } from '../number-option';
+import { countOption, textOption } from '../options';
 import type { CuratorSession } from '../session';
 import { table } from '../terminal';
 
@@ -21,22 +20,15 @@ function marginOption(text: string): number {
   throw new InvalidArgumentError('Write a percentage from 0 to 100, such as 5 or 7.5.');
 }
 
-const textOption = (shortest: number, longest: number) => (given: string) => {
-  const text = tidy(given);
-  if (text.length >= shortest && text.length <= longest) return text;
-  throw new InvalidArgumentError(`Use ${shortest} to ${longest} characters.`);
-};
+const slotsOption = (text: string) => text && countOption(text);
+
 const NAME = ['--name <name>', 'what users see', textOption(1, 80)] as const;
 
 const withSettings = (command: Command) =>
   command
     .option('--margin <pct>', 'the difference that still counts as fair', marginOption)
     .option('--unit <name>', 'what values are counted in; "" for none', textOption(0, 30))
-    .option(
-      '--slots <count>',
-      'items that one side of a trade holds; "" for any number',
-      (text) => text && countOption(text),
-    )
+    .option('--slots <count>', 'items that a side of a trade holds; "" for any', slotsOption)
     .option('--redeem <text>', 'one line on how to redeem a code; "" for none', textOption(0, 300));
 
 const cleared = <T>(value: T | '' | undefined) => (value === '' ? null : value);
@@ -76,11 +68,10 @@ export function addGameCommands(program: Command, session: CuratorSession): void
 
   withSettings(games.command('add <id>').requiredOption(...NAME))
     .description('add a game, which users see once it has data')
-    .action(async (id: string, options: Options & { name: string }) =>
-      show(
-        await addGame(await session.context(), id, { ...toSettings(options), name: options.name }),
-      ),
-    );
+    .action(async (id: string, options: Options & { name: string }) => {
+      const settings = { ...toSettings(options), name: options.name };
+      show(await addGame(await session.context(), id, settings));
+    });
 
   withSettings(games.command('set <id>').option(...NAME))
     .description("change a game's settings")

@@ -12,80 +12,71 @@ import {
   orderSources,
   switchSources,
 } from '../../services/sources/settings';
+import { gameCommand, positiveOption, type GameOptions } from '../options';
+import { readNow, type ReadNowOptions } from '../read-now';
 import type { CuratorSession } from '../session';
-import {
-  positiveNumber,
-  toSettings,
-  withSettingOptions,
-  type SettingOptions,
-} from '../sources/options';
-import { enabledText, sourcesText } from '../sources/print';
-import { readNow, type ReadNowOptions } from '../sources/read-now';
-
-interface GameOption {
-  game: string;
-}
+import { toSettings, withSettingOptions, type SettingOptions } from '../source-options';
+import { enabledText, sourcesText } from '../text/sources';
 
 export function addSourceCommands(program: Command, session: CuratorSession): void {
-  const group = program.command('sources').description('the lists that data is read from');
-  const command = (usage: string, description: string) =>
-    group.command(usage).description(description).requiredOption('--game <id>', 'the game');
-
-  async function show(work: (ctx: Context) => Promise<SourceRow[]>): Promise<void> {
-    const ctx = await session.context();
-    const lists = (await work(ctx)).map((source) => describeSource(ctx, source));
-    session.print(lists, () => sourcesText(lists, ctx.now()));
-  }
-
-  group
+  const sources = program.command('sources').description('the lists that data is read from');
+  sources
     .command('list')
     .description('show the lists with their health and age')
     .option('--game <id>', 'only this game')
-    .action(({ game }: Partial<GameOption>) => show((ctx) => listSources(ctx, game)));
+    .action(({ game }: Partial<GameOptions>) => show(session, (ctx) => listSources(ctx, game)));
+  addSettings(sources, session);
+  addReading(sources, session);
+}
 
-  withSettingOptions(command('add <id>', 'add a list in the spreadsheet format, switched off'))
+/** Does some work, and shows the lists as it leaves them. */
+async function show(session: CuratorSession, work: (ctx: Context) => Promise<SourceRow[]>) {
+  const ctx = await session.context();
+  const lists = (await work(ctx)).map((source) => describeSource(ctx, source));
+  session.print(lists, () => sourcesText(lists, ctx.now()));
+}
+
+function addSettings(sources: Command, session: CuratorSession): void {
+  withSettingOptions(gameCommand(sources, 'add <id>', 'add a spreadsheet as a list, switched off'))
     .addOption(
       new Option('--kind <kind>', 'what it lists').choices(ListKind.options).default('values'),
     )
     .action((id: string, { kind, ...options }: SettingOptions & { kind: ListKind }) =>
-      show((ctx) => addSource(ctx, options.game, { id, kind, ...toSettings(options) })),
+      show(session, (ctx) => addSource(ctx, options.game, { id, kind, ...toSettings(options) })),
     );
 
-  withSettingOptions(command('set <id>', "change a list's address, credit or unit"))
+  withSettingOptions(gameCommand(sources, 'set <id>', "change a list's address, credit or unit"))
     .addOption(new Option('--reset-url', 'drop your address and switch it off').conflicts('url'))
     .action((id: string, options: SettingOptions) =>
-      show((ctx) => changeSource(ctx, options.game, id, toSettings(options))),
+      show(session, (ctx) => changeSource(ctx, options.game, id, toSettings(options))),
     );
 
-  command('enable [ids...]', "switch lists on, or all of the game's, and show their terms").action(
-    (ids: string[], { game }: GameOption) => enable(session, game, ids),
-  );
-
-  command('disable [ids...]', "switch lists off, or all of the game's; their data ages").action(
-    (ids: string[], { game }: GameOption) => show((ctx) => switchSources(ctx, game, ids, false)),
-  );
-
-  command('copy <id>', 'mark a list as a copy, which is shown but casts no vote')
+  gameCommand(sources, 'copy <id>', 'mark a list as a copy, which is shown but casts no vote')
     .option('--of <id>', 'the list that it copies')
     .addOption(new Option('--clear', 'let it vote again').conflicts('of'))
-    .action((id: string, { game, of, clear }: GameOption & { of?: string; clear?: boolean }) => {
-      if (!of && !clear)
-        throw new Problem('invalid', 'Name the original with --of, or use --clear.');
-      return show((ctx) => markCopy(ctx, game, id, of ?? null));
+    .action((id: string, { game, of, clear }: GameOptions<{ of?: string; clear?: true }>) => {
+      if (of || clear) return show(session, (ctx) => markCopy(ctx, game, id, of ?? null));
+      throw new Problem('invalid', 'Name the original with --of, or use --clear.');
     });
 
-  command('order <ids...>', 'put lists first in the order of trust').action(
-    (ids: string[], { game }: GameOption) => show((ctx) => orderSources(ctx, game, ids)),
+  gameCommand(sources, 'order <ids...>', 'put lists first in the order of trust').action(
+    (ids: string[], { game }: GameOptions) => show(session, (ctx) => orderSources(ctx, game, ids)),
+  );
+}
+
+function addReading(sources: Command, session: CuratorSession): void {
+  gameCommand(sources, 'enable [ids...]', 'switch lists on, or all, and show their terms').action(
+    (ids: string[], { game }: GameOptions) => enable(session, game, ids),
   );
 
-  command('read [ids...]', "read lists now, or all of the game's that are on")
+  gameCommand(sources, 'disable [ids...]', 'switch lists off, or all; their data ages').action(
+    (ids: string[], { game }: GameOptions) =>
+      show(session, (ctx) => switchSources(ctx, game, ids, false)),
+  );
+
+  gameCommand(sources, 'read [ids...]', 'read lists now, or all that are on')
     .option('--dry-run', 'show what would happen and change no data')
-    .option(
-      '--timeout <seconds>',
-      'time limit for a page',
-      positiveNumber,
-      REQUEST_TIMEOUT / SECOND,
-    )
+    .option('--timeout <seconds>', 'the limit for a page', positiveOption, REQUEST_TIMEOUT / SECOND)
     .action((ids: string[], options: ReadNowOptions) => readNow(session, ids, options));
 }
 

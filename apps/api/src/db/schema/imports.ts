@@ -45,6 +45,8 @@ export interface ImportJournal {
   figures: { removed: FigureRow[]; added: FigureRow[] };
   newFamilies: number[];
   families: { before: FamilyRow; after: FamilyRow }[];
+  /** The ids of the options that it added to the game's forms. */
+  newFormOptions: string[];
 }
 
 /** The recent imports of each value list. */

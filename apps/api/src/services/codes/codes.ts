@@ -35,9 +35,9 @@ export async function listCodes(ctx: Context, gameId: string, { hidden = false }
     .where(and(eq(codes.gameId, gameId), eq(codes.hidden, hidden)))
     .orderBy(desc(codes.firstSeenAt), codes.code);
   const rows = stored.map((row) => ({ ...row, standing: standingAt(row.standing, now) }));
-  const depth = (code: Code) => Number(code.status !== 'active');
+  const rank = (code: Code) => Number(code.status !== 'active');
   return {
-    codes: rows.map((row) => toCode(row, now)).sort((a, b) => depth(a) - depth(b)),
+    codes: rows.map((row) => toCode(row, now)).sort((a, b) => rank(a) - rank(b)),
     validUntil: rows.reduce((first, row) => Math.min(first, nextLeaveAt(row.standing)), Infinity),
   };
 }

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Database } from '../../db/client';
 import { codeListings, codes } from '../../db/schema/codes';
@@ -108,9 +108,12 @@ async function weighListings(db: Database, gameId: string, at: Date) {
   const listed = sql`(
     select max(read_at) filter (where active) >= max(read_at) - interval '72 hours'
     from ${codeListings} where code_id = ${codes.id}
-  ) is true`;
-  await db
-    .update(codes)
-    .set({ delistedAt: sql`case when ${codes.delistedAt} is null then ${at}::timestamptz end` })
-    .where(and(eq(codes.gameId, gameId), sql`(${codes.delistedAt} is null) <> (${listed})`));
+  )`;
+  const mark = (delistedAt: Date | null, ...where: SQL[]) =>
+    db
+      .update(codes)
+      .set({ delistedAt })
+      .where(and(eq(codes.gameId, gameId), ...where));
+  await mark(at, isNull(codes.delistedAt), sql`${listed} is not true`);
+  await mark(null, isNotNull(codes.delistedAt), listed);
 }

@@ -8,6 +8,8 @@ import { countReport, type Counts } from './reports';
 import { NO_REPORTS } from './standing';
 
 export const PERIODS = ['minute', 'hour', 'day'] as const;
+export type Period = (typeof PERIODS)[number];
+
 const PERIODS_SHOWN = 100;
 const { codeId, worked, createdAt, receivedAt, voided } = codeReports;
 
@@ -16,7 +18,7 @@ export async function summariseReports(
   ctx: Context,
   gameId: string,
   spelling: string,
-  period: (typeof PERIODS)[number],
+  period: Period,
 ) {
   const code = await lockCode(ctx.db, gameId, spelling);
   const countOf = (kind: SQL) => sql`count(*) filter (where ${kind})`.mapWith(Number);
@@ -34,8 +36,9 @@ export async function summariseReports(
     .limit(PERIODS_SHOWN);
   return { code: toCode(code, ctx.now()), periods };
 }
+export type ReportSummary = Awaited<ReturnType<typeof summariseReports>>;
 
-export interface Burst {
+interface Burst {
   /** By arrival, which a sender cannot forge. `since` is included and `until` is not. */
   since: number;
   until?: number;

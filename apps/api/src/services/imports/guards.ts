@@ -2,13 +2,14 @@ import { DAY, median } from '@evenhand/contracts';
 import type { PriceMove } from '../../db/schema/imports';
 import type { SourceRow } from '../../db/schema/sources';
 import type { ListFigures } from '../values/figure-store';
+import type { PricedList } from '../values/priced-list';
 import { dayOf } from '../values/runs';
-import { MIN_SAMPLE } from './compare';
+import { measureRatio, MIN_SAMPLE, referenceOf } from './compare';
 
 const MAX_MEDIAN_MOVE = 0.5;
 const OTHER_UNIT_FACTOR = 2;
 const SHORT_LIST_SHARE = 0.8;
-export const FROZEN_DAYS = 14;
+const FROZEN_DAYS = 14;
 const MOVES_SHOWN = 10;
 
 /** As a share of the earlier price. Losing its price is as large a move as falling to nothing. */
@@ -26,12 +27,25 @@ export function sweepingMove(moves: readonly PriceMove[]): string | undefined {
   return `Its prices moved ${Math.round(move * 100)}% at the median, over ${moves.length} items.`;
 }
 
-/** Whether a ratio to the reference list is too far from 1 for both to count in one unit. */
-export const isOtherUnit = (ratio: number | undefined): ratio is number =>
-  ratio !== undefined && Math.max(ratio, 1 / ratio) > OTHER_UNIT_FACTOR;
+/**
+ * A list is held up to the reference until it has once passed or been accepted. A later change
+ * of unit shows as a sweeping move.
+ */
+export function checkUnit(
+  list: PricedList,
+  lists: PricedList[],
+): { checked: boolean; doubt?: string } {
+  const { ownUnit, unitChecked } = list.source;
+  const reference = referenceOf(lists);
+  if (ownUnit || unitChecked || !reference || reference === list) return { checked: unitChecked };
+  const ratio = measureRatio(list, reference);
+  if (ratio === undefined) return { checked: false };
+  if (Math.max(ratio, 1 / ratio) <= OTHER_UNIT_FACTOR) return { checked: true };
+  const worth = `about ${Number(ratio.toPrecision(3))} on ${reference.source.id}`;
+  return { checked: true, doubt: `It looks to be in another unit: 1 on it is ${worth}.` };
+}
 
-export const otherUnitReason = (ratio: number, reference: SourceRow): string =>
-  `It looks to be in another unit: 1 on it is about ${Number(ratio.toPrecision(3))} on ${reference.id}.`;
+export const FROZEN_NOTICE = `Nothing on the list has changed for ${FROZEN_DAYS} days, so its figures are left to age.`;
 
 export const isFrozen = ({ lastChangeAt }: SourceRow, at: number): boolean =>
   lastChangeAt !== null && at - lastChangeAt.getTime() >= FROZEN_DAYS * DAY;

@@ -1,20 +1,18 @@
-import { plural, toInstant } from '@evenhand/contracts';
+import { toInstant } from '@evenhand/contracts';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { ImportReport } from '../../db/schema/imports';
 import { sources } from '../../db/schema/sources';
-import { changeGame, ensureGame, touchGame } from '../games';
+import { changeGame, ensureGame } from '../games';
 import { ensureSource } from '../sources/registry';
-import { applyPlan, withAxes } from './apply';
-import { MIN_SAMPLE } from './compare';
+import { applyPlan } from './apply';
 import { logImport } from './log';
-import { planImport, type Delivery, type ImportPlan } from './plan';
-
-const MAX_WARNINGS = 20;
+import { planImport, type Delivery } from './plan';
+import { warningsOf } from './warnings';
 
 export const heldNotice = (id: number): string => `Import ${id} is held.`;
 
-export interface ValueImport extends Delivery {
+interface ValueImport extends Delivery {
   gameId: string;
   sourceId: string;
   dryRun?: boolean;
@@ -34,62 +32,37 @@ export interface ImportSummary extends ImportReport {
 }
 
 /** Imports one reading of a value list in one transaction, or holds it for the curator. */
-export function importValues(outer: Context, request: ValueImport): Promise<ImportSummary> {
-  const { gameId, sourceId, reading, measuredAt, polled, dryRun, accepted } = request;
-  async function work(ctx: Context): Promise<ImportSummary> {
-    const game = await ensureGame(ctx, gameId);
-    const source = await ensureSource(ctx, gameId, sourceId, 'values');
-    const plan = await planImport(ctx, source, request);
-    const holdReason = accepted ? null : plan.report.holdReason;
-    const journal = holdReason ? null : await applyPlan(ctx, plan);
-    if (journal)
-      await touchGame(ctx, gameId, { formAxes: withAxes(game.formAxes, reading.formAxes) });
+export const importValues = (ctx: Context, request: ValueImport): Promise<ImportSummary> =>
+  changeGame(ctx, request.gameId, (change) => applyOrHold(change, request), request);
 
-    const status = journal ? 'applied' : 'held';
-    const report = { ...plan.report, holdReason, warnings: warningsOf(plan) };
-    const id = await logImport(ctx, {
-      sourceKey: source.key,
-      status,
-      polled,
-      measuredAt: new Date(journal ? plan.newest : measuredAt),
-      report,
-      journal,
-      reading: journal ? null : reading,
-    });
-    if (holdReason) {
-      const lastError = `${heldNotice(id)} ${holdReason}`;
-      await ctx.db.update(sources).set({ lastError }).where(eq(sources.key, source.key));
-    }
-    const ratio = source.ownUnit ? plan.own.source.ratio : null;
-    return {
-      id: dryRun ? null : id,
-      gameId,
-      sourceId,
-      status,
-      measuredAt: toInstant(plan.newest),
-      ratio,
-      ...report,
-    };
-  }
-  return changeGame(outer, gameId, work, { dryRun });
-}
+async function applyOrHold(ctx: Context, request: ValueImport): Promise<ImportSummary> {
+  const { gameId, sourceId, reading, polled } = request;
+  const game = await ensureGame(ctx, gameId);
+  const source = await ensureSource(ctx, gameId, sourceId, 'values');
+  const plan = await planImport(ctx, game, source, request);
+  const holdReason = request.accepted ? null : plan.report.holdReason;
 
-function warningsOf({ report, own: { source }, lists }: ImportPlan): string[] {
-  const warnings = lists
-    .map((list) => list.source)
-    .filter(
-      ({ id, suspectedCopyOf }) => suspectedCopyOf && [id, suspectedCopyOf].includes(source.id),
-    )
-    .map(
-      ({ id, suspectedCopyOf }) =>
-        `${id} looks like a copy of ${suspectedCopyOf}. It votes until it is marked as one.`,
-    );
-  if (source.ownUnit && source.ratio === null) {
-    warnings.push(
-      `Its figures wait for a ratio, which takes ${MIN_SAMPLE} items shared with the reference list.`,
-    );
+  // A held import keeps what accepting it needs, and an applied one what undoing it does.
+  const outcome = holdReason
+    ? { status: 'held' as const, measuredAt: new Date(request.measuredAt), reading }
+    : {
+        status: 'applied' as const,
+        measuredAt: new Date(plan.times.newest),
+        journal: await applyPlan(ctx, plan),
+      };
+  const report = { ...plan.report, holdReason, warnings: warningsOf(plan) };
+  const id = await logImport(ctx, { ...outcome, sourceKey: source.key, polled, report });
+  if (holdReason) {
+    const lastError = `${heldNotice(id)} ${holdReason}`;
+    await ctx.db.update(sources).set({ lastError }).where(eq(sources.key, source.key));
   }
-  const all = [...new Set([...warnings, ...report.warnings])];
-  const more = all.length - MAX_WARNINGS;
-  return more > 0 ? [...all.slice(0, MAX_WARNINGS), `And ${plural(more, 'more warning')}.`] : all;
+  return {
+    id: request.dryRun ? null : id,
+    gameId,
+    sourceId,
+    status: outcome.status,
+    measuredAt: toInstant(plan.times.newest),
+    ratio: source.ownUnit ? plan.own.source.ratio : null,
+    ...report,
+  };
 }

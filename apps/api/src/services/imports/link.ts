@@ -26,82 +26,86 @@ export function linkEntries(
   book: FamilyBook,
 ): void {
   if (!entries.some(isOpen)) return;
-  const listed = new Set(entries.map(({ listing }) => listing.familyNumber));
+  const taken = new Set(entries.map(({ listing }) => listing.familyNumber));
   const formerly = groupBy(absent, (listing) => listing.familyNumber);
   // A list that already has a record for a family means something else by a second one.
-  const freeFor = ([{ record }]: Thing, named: FamilyRow[]) =>
-    named.filter(
-      ({ number }) =>
-        !listed.has(number) && !formerly.get(number)?.every((old) => contradict(old, record)),
-    );
+  const mayBe = (record: ListRecord, { number }: FamilyRow) =>
+    !taken.has(number) && !formerly.get(number)?.every((old) => contradict(old, record));
 
   for (const [key, namesakes] of groupBy(entries, ({ record }) => record.key)) {
     if (!namesakes.some(isOpen)) continue;
-    const things = toThings(namesakes);
-    const named = book.named(key);
-    for (const thing of named.length > 0 ? things : []) {
-      const unique = things.length === 1 && named.length === 1;
-      const free = freeFor(thing, named);
-      const family = unique ? free[0] : mutualBest(thing, things, free, book);
+    const things = openThings(namesakes);
+    const families = book.named(key);
+    const candidatesFor = (thing: Thing) => families.filter((each) => mayBe(thing[0].record, each));
+    const isUnique = things.length === 1 && families.length <= 1;
+
+    for (const thing of things) {
+      const candidates = candidatesFor(thing);
+      const family = isUnique ? candidates[0] : mutualBest(thing, things, candidates, book);
       if (!family) continue;
-      listed.add(family.number);
-      for (const { listing } of thing) listing.familyNumber = family.number;
+      taken.add(family.number);
+      link(thing, family.number);
     }
-    for (const thing of things)
-      if (isOpen(thing[0])) leaveUnmatched(thing, freeFor(thing, named), book);
+    for (const thing of things) {
+      if (isOpen(thing[0])) settleUnmatched(thing, candidatesFor(thing), book);
+    }
   }
 }
 
+function link(thing: Thing, familyNumber: number): void {
+  for (const { listing } of thing) listing.familyNumber = familyNumber;
+}
+
 /** A thing that might be one of these families waits. With none, it becomes a family of its own. */
-function leaveUnmatched(thing: Thing, candidates: FamilyRow[], book: FamilyBook): void {
-  const {
-    record,
-    listing: { sourceKey },
-  } = thing[0];
-  const own = candidates.length === 0 ? book.create(record, sourceKey) : null;
-  for (const { listing } of thing) {
-    listing.familyNumber = own;
-    listing.candidates = own ? null : candidates.map(({ number }) => number);
+function settleUnmatched(thing: Thing, candidates: FamilyRow[], book: FamilyBook): void {
+  if (candidates.length === 0) {
+    link(thing, book.create(thing[0].record, thing[0].listing.sourceKey));
+  } else {
+    for (const { listing } of thing) listing.candidates = candidates.map(({ number }) => number);
   }
 }
 
 /** Gathers the unlinked records of one name. A further form of a linked record joins its family. */
-function toThings(namesakes: Thing): Thing[] {
+function openThings(namesakes: Thing): Thing[] {
   if (namesakes.length === 1) return [namesakes];
   if (namesakes.length > MAX_NAMESAKES) {
-    throw new Problem(
-      'invalid',
-      `Over ${MAX_NAMESAKES} items are named "${namesakes[0].record.name}".`,
-    );
+    const { name } = namesakes[0].record;
+    throw new Problem('invalid', `Over ${MAX_NAMESAKES} items are named "${name}".`);
   }
   const linked = namesakes.filter(({ listing }) => listing.familyNumber !== null);
   const things = [...groupBy(linked, ({ listing }) => listing.familyNumber).values()];
   for (const entry of namesakes.filter(isOpen)) {
-    const same =
-      (trait: keyof Traits) =>
-      ([{ record }]: Thing) =>
-        traitKey(record[trait]) === traitKey(entry.record[trait]);
-    const forms = [...entry.record.forms.keys()];
-    const fitting = things
-      .filter((thing) => !thing.some(({ record }) => forms.some((form) => record.forms.has(form))))
-      .filter(same('category'));
-    const home = sole(fitting) ?? sole(fitting.filter(same('rarity')));
-    entry.listing.familyNumber = home?.[0].listing.familyNumber ?? null;
-    if (home) home.push(entry);
-    else things.push([entry]);
+    const thing = thingToJoin(entry.record, things);
+    if (thing) {
+      entry.listing.familyNumber = thing[0].listing.familyNumber;
+      thing.push(entry);
+    } else {
+      things.push([entry]);
+    }
   }
   return things.filter(([first]) => isOpen(first));
 }
 
-/** The family that fits a thing better than any other does, and fits no other thing as well. */
-function mutualBest(thing: Thing, rivals: Thing[], families: FamilyRow[], book: FamilyBook) {
-  const family = best(families, (each) => fit(thing[0].record, each, book));
-  return family && best(rivals, ([{ record }]) => fit(record, family, book)) === thing
-    ? family
-    : undefined;
+/** The only thing that has a record's category, or failing that its rarity too, and lacks its forms. */
+function thingToJoin(record: ListRecord, things: Thing[]): Thing | undefined {
+  const forms = [...record.forms.keys()];
+  const lacksForms = (entry: Entry) => !forms.some((form) => entry.record.forms.has(form));
+  const sharing = (trait: keyof Traits) => (thing: Thing) =>
+    traitKey(thing[0].record[trait]) === traitKey(record[trait]);
+  const fitting = things.filter((thing) => thing.every(lacksForms)).filter(sharing('category'));
+  return sole(fitting) ?? sole(fitting.filter(sharing('rarity')));
 }
 
-function best<T>(options: T[], score: (option: T) => number): T | undefined {
+/** The family that fits a thing better than any other does, and fits no other thing as well. */
+function mutualBest(thing: Thing, rivals: Thing[], families: FamilyRow[], book: FamilyBook) {
+  const family = soleBest(families, (each) => fit(thing[0].record, each, book));
+  if (!family) return undefined;
+  const bestRival = soleBest(rivals, (rival) => fit(rival[0].record, family, book));
+  return bestRival === thing ? family : undefined;
+}
+
+/** The option that scores above 0 and above every other. */
+function soleBest<T>(options: T[], score: (option: T) => number): T | undefined {
   const scores = options.map(score);
   const top = Math.max(1, ...scores);
   return sole(options.filter((_, at) => scores[at] === top));

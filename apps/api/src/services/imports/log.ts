@@ -10,7 +10,7 @@ const KEPT_IMPORTS = 100;
 /** Adds an import to the log, which it keeps short, and gives its id. */
 export async function logImport(
   ctx: Context,
-  entry: Omit<ImportRow, 'id' | 'importedAt'>,
+  entry: Omit<typeof imports.$inferInsert, 'importedAt'>,
 ): Promise<number> {
   const ofList = eq(imports.sourceKey, entry.sourceKey);
   if (entry.polled) {

@@ -1,53 +1,71 @@
-import { DAY } from '@evenhand/contracts';
+import { DAY, plural } from '@evenhand/contracts';
 import type { PriceMove } from '../../db/schema/imports';
+import type { SourceRow } from '../../db/schema/sources';
 import { seriesOf, type ListFigures } from '../values/figure-store';
-import { addMeasurement, dayOf } from '../values/runs';
+import { addMeasurement, dayOf, type Measurement, type Run } from '../values/runs';
+import { FROZEN_NOTICE, isFrozen, shortList } from './guards';
 import type { Entry } from './link';
-import type { ListRecord } from './records';
+import type { ReadTimes, Warn } from './records';
 
-/** The last measurement of each day that a reading covers, oldest first. */
-export function readTimesOf(records: readonly ListRecord[]): number[] {
-  const times = new Set<number>();
-  for (const { forms } of records) {
-    for (const series of forms.values()) for (const { measuredAt } of series) times.add(measuredAt);
-  }
-  return lastOfEachDay([...times]);
+interface Setting {
+  source: SourceRow;
+  polled: boolean;
+  figures: ListFigures;
+  times: ReadTimes;
 }
 
+/** Where a day has several times, the one that comes last in the array stays. */
 const byDay = (times: number[]) => new Map(times.map((at) => [dayOf(at), at]));
 
-export const lastOfEachDay = (times: number[]): number[] => [
-  ...byDay(times.toSorted((a, b) => a - b)).values(),
-];
+/** Adds a reading's measurements to the list's `figures` in memory, and tells what they changed. */
+export function planFigures(entries: readonly Entry[], setting: Setting, warn: Warn) {
+  const { source, polled, figures, times } = setting;
+  if (times.newest >= Number(source.measuredAt)) warn(shortList(entries.length, source, figures));
 
-/** Adds a reading's measurements to the list's figures in memory, and tells what they changed. */
-export function addEntries(
+  const allTimes = [...times.all, ...source.readTimes];
+  const reads = byDay(allTimes);
+  const lastReadOn = (day: number) => reads.get(day) ?? day * DAY;
+  const { changed, overtaken, moves } = addEntries(figures, entries, lastReadOn);
+  if (overtaken > 0) {
+    warn(
+      `Left out ${plural(overtaken, 'row')} for which a later figure is known on that day. ` +
+        'To correct a day, give the row a later time.',
+    );
+  }
+
+  const frozen = polled && changed === 0 && isFrozen(source, times.newest);
+  if (frozen) warn(FROZEN_NOTICE);
+  const lastOfEachDay = [...byDay(allTimes.sort((a, b) => a - b)).values()];
+  return { figures, changed, moves, frozen, readTimes: frozen ? source.readTimes : lastOfEachDay };
+}
+
+function addEntries(
   figures: ListFigures,
   entries: readonly Entry[],
-  times: { stored: number[]; read: number[] },
+  lastReadOn: (day: number) => number,
 ) {
-  const reads = byDay([...times.read, ...times.stored]);
-  const lastReadOn = (day: number) => reads.get(day) ?? day * DAY;
-  const outcome = {
-    changed: 0,
-    /** Measurements left out because a later one on their day says otherwise. */
-    overtaken: 0,
-    /** One for each figure that had a price before, moved or not. */
-    moves: [] as PriceMove[],
-  };
+  let changed = 0;
+  let overtaken = 0;
+  /** One for each figure that had a price before, moved or not. */
+  const moves: PriceMove[] = [];
   for (const { record, listing } of entries) {
-    for (const [form, measurements] of record.forms) {
+    record.forms.forEach((measurements, form) => {
       const { runs } = seriesOf(figures, listing.number, form);
-      const before = runs.at(-1)?.value;
+      const latest = runs.at(-1)?.value;
       const newest = measurements.at(-1);
-      const day = dayOf(newest?.measuredAt ?? 0);
-      const previous = (runs.findLast((run) => run.firstDay <= day) ?? runs[0])?.value;
-      if (previous)
-        outcome.moves.push({ name: record.name, form, from: previous, to: newest?.value ?? null });
-      for (const seen of measurements)
-        if (!addMeasurement(runs, seen, lastReadOn)) outcome.overtaken += 1;
-      if (runs.at(-1)?.value !== before) outcome.changed += 1;
-    }
+      const from = newest && priceBefore(newest, runs);
+      if (from) moves.push({ name: record.name, form, from, to: newest.value });
+      for (const seen of measurements) {
+        if (!addMeasurement(runs, seen, lastReadOn)) overtaken += 1;
+      }
+      if (runs.at(-1)?.value !== latest) changed += 1;
+    });
   }
-  return outcome;
+  return { changed, overtaken, moves };
+}
+
+/** What stood on a measurement's day. One from before the list's history is held up to its start. */
+function priceBefore({ measuredAt }: Measurement, runs: Run[]): number | null | undefined {
+  const day = dayOf(measuredAt);
+  return (runs.findLast((run) => run.firstDay <= day) ?? runs[0])?.value;
 }

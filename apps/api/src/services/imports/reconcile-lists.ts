@@ -5,21 +5,20 @@ import type { RatioChange } from '../../db/schema/imports';
 import { sources, type SourceRow } from '../../db/schema/sources';
 import { touchGame } from '../games';
 import { gameSources } from '../sources/registry';
+import { hasValues } from '../values/figure-store';
+import { loadPricedList, type PricedList } from '../values/priced-list';
 import { dayOf } from '../values/runs';
 import { ratioOn } from '../values/units';
-import {
-  loadPricedLists,
-  looksCopied,
-  measureRatio,
-  referenceOf,
-  type PricedList,
-} from './compare';
+import { looksCopied, measureRatio, referenceOf } from './compare';
 
 const RATIO_DRIFT = 0.02;
 
 /** Measures a game's ratios and looks for copies again. Call it inside `changeGame`. */
 export async function reconcileLists(ctx: Context, gameId: string): Promise<SourceRow[]> {
-  const lists = await loadPricedLists(ctx.db, await gameSources(ctx, gameId));
+  const lists: PricedList[] = [];
+  for (const source of await gameSources(ctx, gameId)) {
+    if (hasValues(source)) lists.push(await loadPricedList(ctx.db, source));
+  }
   await compareLists(ctx, lists);
   await touchGame(ctx, gameId);
   return lists.map(({ source }) => source);
@@ -27,31 +26,43 @@ export async function reconcileLists(ctx: Context, gameId: string): Promise<Sour
 
 /** Stores each list's ratio and suspected original, in `lists` too, and gives the ratios replaced. */
 export async function compareLists(ctx: Context, lists: PricedList[]): Promise<RatioChange[]> {
-  async function update(list: PricedList, fields: Partial<SourceRow>): Promise<void> {
-    await ctx.db.update(sources).set(fields).where(eq(sources.key, list.source.key));
-    list.source = { ...list.source, ...fields };
-  }
+  const replaced = await updateRatios(ctx, lists);
+  await flagCopies(ctx, lists);
+  return replaced;
+}
 
-  const replaced: RatioChange[] = [];
+async function updateRatios(ctx: Context, lists: PricedList[]): Promise<RatioChange[]> {
   const reference = referenceOf(lists);
-  for (const list of lists) {
-    const { key, ownUnit, ratio, pastRatios } = list.source;
-    const measured = ownUnit && reference && measureRatio(list, reference);
-    if (!measured || (ratio !== null && !furtherApart(measured, ratio, RATIO_DRIFT, ratio)))
-      continue;
+  if (!reference) return [];
+  const replaced: RatioChange[] = [];
+  for (const list of lists.filter(({ source }) => source.ownUnit)) {
+    const { key, ratio, pastRatios } = list.source;
+    const measured = measureRatio(list, reference);
+    if (measured === undefined) continue;
+    if (ratio !== null && !furtherApart(measured, ratio, RATIO_DRIFT, ratio)) continue;
     replaced.push({ key, ratio, pastRatios, replacedBy: measured });
-    await update(list, { ratio: measured, pastRatios: retireRatio(list.source, reference.source) });
-  }
-
-  for (const [at, list] of lists.entries()) {
-    const trusted = list.source.copyOf === null ? lists.slice(0, at) : [];
-    const original = trusted.find(
-      (other) => other.source.copyOf === null && looksCopied(list, other),
-    );
-    const suspectedCopyOf = original?.source.id ?? null;
-    if (suspectedCopyOf !== list.source.suspectedCopyOf) await update(list, { suspectedCopyOf });
+    const retired = retireRatio(list.source, reference.source);
+    await update(ctx, list, { ratio: measured, pastRatios: retired });
   }
   return replaced;
+}
+
+/** Of two lists that say the same, the less trusted one is taken for the copy. */
+async function flagCopies(ctx: Context, lists: PricedList[]): Promise<void> {
+  const votes = ({ source }: PricedList) => source.copyOf === null;
+  for (const [at, list] of lists.entries()) {
+    const moreTrusted = votes(list) ? lists.slice(0, at).filter(votes) : [];
+    const original = moreTrusted.find((other) => looksCopied(list, other));
+    const suspectedCopyOf = original?.source.id ?? null;
+    if (suspectedCopyOf !== list.source.suspectedCopyOf) {
+      await update(ctx, list, { suspectedCopyOf });
+    }
+  }
+}
+
+async function update(ctx: Context, list: PricedList, fields: Partial<SourceRow>): Promise<void> {
+  await ctx.db.update(sources).set(fields).where(eq(sources.key, list.source.key));
+  list.source = { ...list.source, ...fields };
 }
 
 /** Earlier days keep the ratio that they had. */

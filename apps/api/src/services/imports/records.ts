@@ -1,13 +1,14 @@
 import { MINUTE, toInstant } from '@evenhand/contracts';
 import { Problem } from '../../lib/problem';
 import type { ValueRow } from '../../upstream/rows';
-import { MAX_NAME_LENGTH, tidy, type Traits } from '../items/names';
+import { tidy, type Traits } from '../items/names';
 import type { Measurement } from '../values/runs';
 import { withoutNoise } from '../values/units';
-import { groupRows, type RowGroup } from './group-rows';
+import { groupRows, type RowGroup, type TimeOf } from './group-rows';
 
 /** How far ahead of ours another clock may run. */
 const CLOCK_SLACK = 5 * MINUTE;
+const MAX_CELL_LENGTH = 200;
 const PICTURE_ADDRESS = /^(https?:\/\/|data:image\/)/i;
 
 /** Everything that one reading says of one thing. */
@@ -22,28 +23,39 @@ export interface ListRecord extends Traits {
   forms: Map<string, Measurement[]>;
 }
 
-interface Times {
+/** When a reading's rows were measured, in epoch milliseconds. */
+export interface ReadTimes {
+  /** Each time once, oldest first. */
+  all: number[];
+  oldest: number;
+  newest: number;
+}
+
+/** Notes a warning for the curator, if there is one. */
+export type Warn = (message: string | undefined) => void;
+
+interface Clock {
   /** Dates the rows that carry no date. */
   measuredAt: number;
   now: number;
 }
 
 /** Checks a reading's rows and gathers them into records. */
-export function toRecords(
-  rows: readonly ValueRow[],
-  times: Times,
-  warn: (message: string) => void,
-): ListRecord[] {
-  if (rows.length === 0) throw new Problem('invalid', 'The list has no rows.');
-  for (const row of rows) check(row, times);
-  const timeOf = (row: ValueRow) =>
-    Math.floor(Math.min(row.measuredAt ?? times.measuredAt, times.now));
-  return groupRows(rows, timeOf).map((group) =>
+export function toRecords(rows: readonly ValueRow[], clock: Clock, warn: Warn) {
+  for (const row of rows) check(row, clock);
+  const timeOf: TimeOf = (row) =>
+    Math.floor(Math.min(row.measuredAt ?? clock.measuredAt, clock.now));
+  const all = [...new Set(rows.map(timeOf))].sort((a, b) => a - b);
+  const [oldest] = all;
+  if (oldest === undefined) throw new Problem('invalid', 'The list has no rows.');
+  const times: ReadTimes = { all, oldest, newest: all.at(-1) ?? oldest };
+  const records = groupRows(rows, timeOf).map((group) =>
     toRecord(group, measurementsOf(group.rows, timeOf, warn)),
   );
+  return { records, times };
 }
 
-function check(row: ValueRow, { measuredAt, now }: Times): void {
+function check(row: ValueRow, { measuredAt, now }: Clock): void {
   const at = row.measuredAt ?? measuredAt;
   if (row.value !== null && !(row.value >= 0 && Number.isFinite(row.value))) {
     throw refusal(row, `${row.value} is not a price`);
@@ -82,11 +94,7 @@ function toRecord({ key, rows, newest }: RowGroup, forms: ListRecord['forms']): 
   };
 }
 
-function measurementsOf(
-  rows: ValueRow[],
-  timeOf: (row: ValueRow) => number,
-  warn: (message: string) => void,
-) {
+function measurementsOf(rows: ValueRow[], timeOf: TimeOf, warn: Warn) {
   const forms = new Map<string, Measurement[]>();
   for (const row of rows) {
     const seen = {
@@ -100,7 +108,7 @@ function measurementsOf(
     if (!series) forms.set(row.form, [seen]);
     else if (twin?.measuredAt !== seen.measuredAt) series.push(seen);
     else if (twin.value !== seen.value) {
-      if (row.line) throw refusal(row, TWO_PRICES);
+      if (row.line) throw twoPrices(row, rows, timeOf);
       warn(`"${tidy(row.name)}" is listed twice with different prices, so it counts as unpriced.`);
       twin.value = null;
     }
@@ -108,12 +116,19 @@ function measurementsOf(
   return forms;
 }
 
-const TWO_PRICES =
-  'an earlier row gives it another price. Remove one, or tell them apart by id, category or rarity';
+/** A sheet's author can settle which price is meant, so a sheet is refused where a list is not. */
+function twoPrices(row: ValueRow, rows: ValueRow[], timeOf: TimeOf): Problem {
+  const first = rows.find((other) => other.form === row.form && timeOf(other) === timeOf(row));
+  return refusal(
+    row,
+    `row ${first?.line} gives it another price. Remove one, or tell them apart by id, category or rarity`,
+  );
+}
 
 function label(row: ValueRow, text: string | undefined): string | null {
   if (!text) return null;
-  if (text.length > MAX_NAME_LENGTH)
-    throw refusal(row, `a cell is over ${MAX_NAME_LENGTH} characters long`);
+  if (text.length > MAX_CELL_LENGTH) {
+    throw refusal(row, `a cell is over ${MAX_CELL_LENGTH} characters long`);
+  }
   return tidy(text) || null;
 }

@@ -5,12 +5,23 @@ import { listings } from '../../db/schema/items';
 import { sources } from '../../db/schema/sources';
 import { figures } from '../../db/schema/values';
 import { Problem } from '../../lib/problem';
-import { openFamilyBook } from '../items/family-book';
-import { loadFamilies, loadListed, loadListings, saveFamilies, saveListings } from '../items/store';
+import { requireGame, touchGame } from '../games';
+import type { FamilyBook } from '../items/family-book';
+import {
+  loadFamilyBook,
+  loadListed,
+  loadListings,
+  saveFamilies,
+  saveListings,
+  type Listed,
+} from '../items/store';
 import { saveFigures } from '../values/figure-store';
+import { shrinkAxes } from './axes';
 import { closeImport, listImports } from './log';
 import { reconcileLists } from './reconcile-lists';
-import { withImport } from './review';
+import { withImport, type OpenImport } from './review';
+
+const DETAILS = ['name', 'category', 'rarity', 'imageUrl'] as const;
 
 /** Undoes an import and gives the ids undone. Each builds on the last, so later ones go first. */
 export const undoImport = (outer: Context, id: number, { withLater = false }): Promise<number[]> =>
@@ -20,22 +31,27 @@ export const undoImport = (outer: Context, id: number, { withLater = false }): P
     if (later.length > 0 && !withLater) {
       throw new Problem(
         'conflict',
-        `Later imports of ${sourceId} build on import ${id}: ${later.join(', ')}. Add --with-later to undo them too.`,
+        `Later imports of ${sourceId} build on import ${id}: ${later.join(', ')}. ` +
+          'Add --with-later to undo them too.',
       );
     }
-    for (const each of [...later, id]) await revert(ctx, each);
+    const undone = [...later, id];
+    for (const each of undone) await withImport(ctx, each, 'applied', revert);
     await reconcileLists(ctx, gameId);
-    return [...later, id];
+    return undone;
   });
 
-const revert = (outer: Context, id: number) =>
-  withImport(outer, id, 'applied', async (ctx, { gameId, sourceKey, journal }) => {
-    if (!journal) throw new Error(`Import ${id} has no journal`);
-    await revertListings(ctx, sourceKey, journal);
-    await revertFamilies(ctx, gameId, journal);
-    await revertSources(ctx, sourceKey, journal);
-    await closeImport(ctx, id, 'undone');
-  });
+async function revert(ctx: Context, { id, gameId, sourceKey, journal }: OpenImport) {
+  if (!journal) throw new Error(`Import ${id} has no journal`);
+  await revertListings(ctx, sourceKey, journal);
+  const listed = await loadListed(ctx.db, gameId);
+  const book = await loadFamilyBook(ctx.db, gameId);
+  revertFamilies(book, listed, journal);
+  await saveFamilies(ctx.db, book.changes());
+  await dropUnusedOptions(ctx, gameId, journal.newFormOptions, [...book.all(), ...listed.values()]);
+  await revertSources(ctx, sourceKey, journal);
+  await closeImport(ctx, id, 'undone');
+}
 
 async function revertListings({ db }: Context, sourceKey: number, journal: ImportJournal) {
   const { lastListing, figures: changes } = journal;
@@ -55,43 +71,46 @@ async function revertListings({ db }: Context, sourceKey: number, journal: Impor
   await saveListings(db, restored);
 }
 
-const DETAILS = ['name', 'category', 'rarity', 'imageUrl'] as const;
-
 /** Takes back what the import did to families, but not what a curator or another list did since. */
-async function revertFamilies({ db }: Context, gameId: string, journal: ImportJournal) {
-  const book = openFamilyBook(gameId, await loadFamilies(db, gameId));
-  const listed = await loadListed(db, gameId);
-  const keepForms = (number: number, kept: readonly string[]) =>
+function revertFamilies(book: FamilyBook, listed: Listed, journal: ImportJournal): void {
+  const remainingForms = (number: number, earlier: readonly string[]) =>
     book
       .get(number)
-      .forms.filter((form) => kept.includes(form) || listed.get(number)?.forms.includes(form));
+      .forms.filter((form) => earlier.includes(form) || listed.get(number)?.forms.includes(form));
 
   const created = new Set(journal.newFamilies);
-  for (const { before, after } of journal.families.filter(
-    ({ after }) => !created.has(after.number),
-  )) {
-    const { number, aliases, ...family } = book.get(before.number);
-    for (const key of DETAILS)
-      if (family[key] === after[key]) book.edit(number, { [key]: before[key] });
+  for (const number of created) book.edit(number, { forms: remainingForms(number, []) });
+
+  for (const { before, after } of journal.families) {
+    const { number } = before;
+    if (created.has(number)) continue;
+    const family = book.get(number);
+    for (const detail of DETAILS) {
+      if (family[detail] === after[detail]) book.edit(number, { [detail]: before[detail] });
+    }
+    const brought = after.aliases.filter((alias) => !before.aliases.includes(alias));
     book.edit(number, {
-      aliases: aliases.filter(
-        (alias) => before.aliases.includes(alias) || !after.aliases.includes(alias),
-      ),
-      forms: keepForms(number, before.forms),
+      aliases: family.aliases.filter((alias) => !brought.includes(alias)),
+      forms: remainingForms(number, before.forms),
     });
   }
-  for (const number of created) book.edit(number, { forms: keepForms(number, []) });
-  await saveFamilies(
-    db,
-    book.changes().edited.map(({ after }) => after),
-  );
 }
 
-async function revertSources(
-  { db }: Context,
-  sourceKey: number,
-  { source, ratios }: ImportJournal,
+async function dropUnusedOptions(
+  ctx: Context,
+  gameId: string,
+  optionIds: string[],
+  users: { forms: string[] }[],
 ) {
+  if (optionIds.length === 0) return;
+  const used = new Set(users.flatMap(({ forms }) => forms.flatMap((form) => form.split('-'))));
+  const unused = optionIds.filter((id) => !used.has(id));
+  const { formAxes } = await requireGame(ctx, gameId);
+  await touchGame(ctx, gameId, { formAxes: shrinkAxes(formAxes, unused) });
+}
+
+async function revertSources({ db }: Context, sourceKey: number, journal: ImportJournal) {
+  const { source, ratios } = journal;
   const date = (at: number | null | undefined) => (at ? new Date(at) : null);
   await db
     .update(sources)

@@ -1,10 +1,10 @@
 import { makeFamilyId } from '@evenhand/contracts';
-import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { listings, type ListingRow } from '../../db/schema/items';
-import { sources } from '../../db/schema/sources';
+import type { ListingRow } from '../../db/schema/items';
 import { Problem } from '../../lib/problem';
+import { gameSources } from '../sources/registry';
 import { nameKey } from './names';
+import { loadListings } from './store';
 
 /** A list's record as the curator sees it. `row` is what `items link` takes, such as "amvgg:412". */
 export interface NamedListing extends ListingRow {
@@ -12,57 +12,40 @@ export interface NamedListing extends ListingRow {
   sourceId: string;
 }
 
-/** The records of a game's lists, or only those linked to one family. Trusted lists come first. */
+/** The records of a game's lists, or those of one list or one family. Trusted lists come first. */
 export async function loadNamedListings(
   ctx: Context,
   gameId: string,
-  familyNumber?: number,
+  only: { sourceId?: string; familyNumber?: number } = {},
 ): Promise<NamedListing[]> {
-  const rows = await ctx.db
-    .select({ listing: listings, sourceId: sources.id })
-    .from(listings)
-    .innerJoin(sources, eq(sources.key, listings.sourceKey))
-    .where(
-      and(
-        eq(sources.gameId, gameId),
-        familyNumber ? eq(listings.familyNumber, familyNumber) : undefined,
-      ),
-    )
-    .orderBy(sources.position, sources.key, listings.number);
-  return rows.map(({ listing, sourceId }) => ({
-    ...listing,
-    sourceId,
-    row: `${sourceId}:${listing.number}`,
-  }));
+  const named: NamedListing[] = [];
+  for (const { key, id: sourceId } of await gameSources(ctx, gameId)) {
+    if (only.sourceId !== undefined && only.sourceId !== sourceId) continue;
+    for (const listing of await loadListings(ctx.db, key, only.familyNumber)) {
+      named.push({ sourceId, row: `${sourceId}:${listing.number}`, ...listing });
+    }
+  }
+  return named;
 }
 
 /** The record that "amvgg:412" or "amvgg:Rib Guitar" stands for. */
-export async function requireListing(
-  ctx: Context,
-  gameId: string,
-  text: string,
-): Promise<NamedListing> {
+export async function requireListing(ctx: Context, gameId: string, text: string) {
   const [sourceId, ...rest] = text.split(':');
-  const ofList = (await loadNamedListings(ctx, gameId)).filter(
-    (each) => each.sourceId === sourceId,
-  );
+  const ofList = await loadNamedListings(ctx, gameId, { sourceId });
   const numbered = ofList.find(({ row }) => row === text);
+  if (numbered) return numbered;
+
   const key = nameKey(rest.join(':'));
-  const matches = numbered ? [numbered] : ofList.filter(({ name }) => nameKey(name) === key);
-  const [listing] = matches;
-  if (!listing) {
-    throw new Problem(
-      'not_found',
-      `There is no row "${text}". Write LIST:NUMBER or LIST:NAME, as "items unmatched" shows.`,
-    );
+  const named = ofList.filter(({ name }) => nameKey(name) === key);
+  if (named.length > 1) {
+    const rows = named.map(({ row }) => row).join(' or ');
+    throw new Problem('invalid', `"${text}" could be ${rows}.`);
   }
-  if (matches.length > 1) {
-    throw new Problem(
-      'invalid',
-      `"${text}" could be ${matches.map(({ row }) => row).join(' or ')}.`,
-    );
-  }
-  return listing;
+  if (named[0]) return named[0];
+  throw new Problem(
+    'not_found',
+    `There is no row "${text}". Write LIST:NUMBER or LIST:NAME, as "items unmatched" shows.`,
+  );
 }
 
 export const describeListing = (

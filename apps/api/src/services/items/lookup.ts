@@ -1,9 +1,11 @@
 import {
+  foldName,
   qualifiedName,
   quoteCell,
   resolveItem,
   splitItemId,
   type Catalogue,
+  type Family,
   type Item,
 } from '@evenhand/contracts';
 import { Problem } from '../../lib/problem';
@@ -29,8 +31,24 @@ export function requireItem(catalogue: Catalogue, text: string, now: number): It
   );
 }
 
-/** The number of the family that a name or an id stands for. A family may have no plain item. */
+/**
+ * The number of the family that a name or an id stands for. A form is refused, since dropping it
+ * would put a Neon Owl's price or nickname on the plain Owl.
+ */
 export function requireFamily(catalogue: Catalogue, text: string, now: number): number {
-  const { id } = catalogue.family(text.trim()) ?? requireItem(catalogue, text, now);
-  return splitItemId(id).familyNumber;
+  const byId = catalogue.family(text.trim());
+  if (byId) return splitItemId(byId.id).familyNumber;
+  const item = requireItem(catalogue, text, now);
+  const family = catalogue.family(item.familyId);
+  if (item.form && family && !goesBy(family, text)) {
+    throw new Problem(
+      'invalid',
+      `${quoteCell(text)} is one form of ${family.name}, and this would apply to all of its forms. ` +
+        'Leave the form out if you mean that.',
+    );
+  }
+  return splitItemId(item.id).familyNumber;
 }
+
+const goesBy = (family: Family, text: string): boolean =>
+  [family.name, qualifiedName(family), ...family.aliases].map(foldName).includes(foldName(text));

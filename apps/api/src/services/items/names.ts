@@ -1,13 +1,17 @@
 import { foldName } from '@evenhand/contracts';
 
-export const MAX_NAME_LENGTH = 200;
-
 /** One line of text, without the characters that PostgreSQL cannot store. */
 export const tidy = (text: string): string => text.replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim();
 
-/** The key under which names are equal. "Sword+" is not "Sword", and emoji alone are a name. */
+const TELLING_MARKS = /\+(?!\s*\w)|(?<=\d)\.(?=\d)/g;
+const spellMark = (mark: string) => (mark === '+' ? ' plus ' : ' point ');
+
+/**
+ * The key under which names are equal. "Sword+" is not "Sword", "1.5x Luck" is not "15x Luck",
+ * and emoji alone are a name.
+ */
 export const nameKey = (name: string): string =>
-  foldName(name.replace(/\+(?!\s*\w)/g, ' plus ')) || name;
+  foldName(name.replace(TELLING_MARKS, spellMark)) || name;
 
 export const TRAITS = ['category', 'rarity'] as const;
 export type Traits = Record<(typeof TRAITS)[number], string | null>;
@@ -20,21 +24,8 @@ export const traitsKey = ({ category, rarity }: Partial<Traits>): string =>
   `${traitKey(category)} ${traitKey(rarity)}`;
 
 /** Whether both give a category or a rarity, and differ on it. */
-export const contradict = (a: Traits, b: Traits): boolean =>
+export const contradict = (a: Partial<Traits>, b: Partial<Traits>): boolean =>
   TRAITS.some((trait) => a[trait] && b[trait] && traitKey(a[trait]) !== traitKey(b[trait]));
-
-export function letterPairs(name: string): Set<string> {
-  const key = ` ${nameKey(name)} `;
-  return new Set(Array.from({ length: key.length - 1 }, (_, at) => key.slice(at, at + 2)));
-}
-
-/** Dice's coefficient: 1 for sets that are equal, 0 for sets that share nothing. */
-export const overlap = (shared: number, a: number, b: number): number => (2 * shared) / (a + b);
-
-export function likeness(a: string, b: string): number {
-  const [first, second] = [letterPairs(a), letterPairs(b)];
-  return overlap([...first].filter((pair) => second.has(pair)).length, first.size, second.size);
-}
 
 /** A family's nicknames with more of them, less those that only respell its name or each other. */
 export function withAliases(
@@ -43,6 +34,11 @@ export function withAliases(
 ): string[] {
   if (more.length === 0) return family.aliases;
   const known = new Set([family.name, ...family.aliases].map(nameKey));
-  const fresh = more.filter((alias) => !known.has(nameKey(alias)) && known.add(nameKey(alias)));
+  const fresh: string[] = [];
+  for (const alias of more) {
+    const key = nameKey(alias);
+    if (!known.has(key)) fresh.push(alias);
+    known.add(key);
+  }
   return fresh.length > 0 ? [...family.aliases, ...fresh] : family.aliases;
 }

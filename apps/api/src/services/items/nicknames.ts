@@ -3,8 +3,8 @@ import type { Context } from '../../context';
 import { Problem } from '../../lib/problem';
 import { MAX_LENGTH } from '../../upstream/fields';
 import { mapRows, readSheet, requiredCell } from '../../upstream/sheets/sheet';
-import { loadCatalogue } from '../values/catalogue';
-import { editFamilies } from './curation';
+import { loadItemNames } from '../values/catalogue';
+import { editFamilies } from './edit-families';
 import { requireFamily } from './lookup';
 import { nameKey, tidy, withAliases } from './names';
 
@@ -49,7 +49,7 @@ const readNicknames = (text: string) =>
 /** Adds the nicknames of a sheet with `name` and `alias`. Rows that name no one item are reported. */
 export async function importNicknames(ctx: Context, gameId: string, text: string) {
   const rows = readNicknames(text);
-  const catalogue = await loadCatalogue(ctx, gameId);
+  const catalogue = await loadItemNames(ctx, gameId);
   return editFamilies(ctx, gameId, (book) => {
     const outcome = { rows: rows.length, added: 0, skipped: [] as string[] };
     for (const { line, name, aliases: more } of rows) {

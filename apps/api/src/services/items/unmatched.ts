@@ -3,20 +3,28 @@ import type { Context } from '../../context';
 import type { FamilyRow } from '../../db/schema/items';
 import { groupBy } from '../../lib/group';
 import { requireGame } from '../games';
+import { gameSources } from '../sources/registry';
+import { pickSource } from '../sources/settings';
 import { dayOf } from '../values/runs';
-import { openFamilyBook } from './family-book';
+import { isShown, type FamilyBook } from './family-book';
+import { likenessIndex } from './likeness';
 import { describeListing, loadNamedListings, type NamedListing } from './list-records';
-import { letterPairs, overlap, traitKey } from './names';
+import { contradict } from './names';
 import { qualifiersOf } from './qualifiers';
-import { isShown, loadFamilies, loadListed, type Listed } from './store';
+import { loadFamilyBook, loadListed, type Listed } from './store';
 
 const MAX_SUGGESTIONS = 3;
 const MIN_LIKENESS = 0.6;
 /** Lists categorise differently, so another category only counts against a suggestion. */
 const OTHER_CATEGORY = 0.8;
 
+interface Finding {
+  status: 'ambiguous' | 'dropped' | 'unmatched';
+  families: FamilyRow[];
+}
+
 /**
- * The rows that need a curator's eye:
+ * The rows that need a curator's eye, those with a suggestion first:
  * - `ambiguous` rows wait without an item.
  * - `dropped` rows have left every list, and an item with a like name has appeared since.
  * - `unmatched` rows became an item that no other list has. Those of the most trusted list are
@@ -24,79 +32,75 @@ const OTHER_CATEGORY = 0.8;
  */
 export async function listUnmatched(ctx: Context, gameId: string, sourceId?: string) {
   await requireGame(ctx, gameId);
+  const only = sourceId ? pickSource(await gameSources(ctx, gameId), sourceId) : undefined;
   const listings = await loadNamedListings(ctx, gameId);
-  const stored = await loadFamilies(ctx.db, gameId);
-  const qualifiers = qualifiersOf(stored.filter(isShown));
-  const review = reviewer(gameId, listings, stored, await loadListed(ctx.db, gameId));
-  const trusted = sourceId ? undefined : listings[0]?.sourceId;
+  const book = await loadFamilyBook(ctx.db, gameId);
+  const review = reviewer(book, listings, await loadListed(ctx.db, gameId));
+  const trustedKey = only ? undefined : listings[0]?.sourceKey;
+
+  const qualifiers = qualifiersOf(book.all().filter(isShown));
+  const suggest = ({ number, name }: FamilyRow) => ({
+    familyId: makeFamilyId(gameId, number),
+    name: qualifiedName({ name, qualifier: qualifiers.get(number) ?? null }),
+  });
+
   return listings
-    .filter((listing) => !sourceId || listing.sourceId === sourceId)
+    .filter((listing) => !only || listing.sourceKey === only.key)
     .flatMap((listing) => {
-      const found = review(listing, listing.sourceId === trusted);
+      const found = review(listing, listing.sourceKey === trustedKey);
       if (!found) return [];
-      const suggestions = found.families.map(({ number, name }) => ({
-        familyId: makeFamilyId(gameId, number),
-        name: qualifiedName({ name, qualifier: qualifiers.get(number) ?? null }),
-      }));
+      const suggestions = found.families.map(suggest);
       return { status: found.status, ...describeListing(gameId, listing), suggestions };
     })
-    .sort((a, b) => a.status.localeCompare(b.status));
+    .sort(
+      (a, b) =>
+        a.status.localeCompare(b.status) ||
+        Math.sign(b.suggestions.length) - Math.sign(a.suggestions.length),
+    );
 }
+export type UnmatchedRow = Awaited<ReturnType<typeof listUnmatched>>[number];
 
-function reviewer(gameId: string, listings: NamedListing[], stored: FamilyRow[], listed: Listed) {
-  const { heirOf } = openFamilyBook(gameId, stored);
-  const similarTo = similarityIndex(stored.filter(isShown));
+function reviewer(book: FamilyBook, listings: NamedListing[], listed: Listed) {
+  const similar = similarFamilies(book.all().filter(isShown));
   const byFamily = groupBy(listings, (listing) => listing.familyNumber);
   const listsOf = (number: number) => (byFamily.get(number) ?? []).map((each) => each.sourceId);
 
-  return (listing: NamedListing, trusted: boolean) => {
+  function successors(listing: NamedListing): FamilyRow[] {
+    const span = listed.get(listing.familyNumber);
+    if (!span?.leftAt || span.current) return [];
+    const from = Math.max(dayOf(span.leftAt), (span.firstDay ?? 0) + 1);
+    return similar(listing, ({ number }) => (listed.get(number)?.firstDay ?? 0) >= from);
+  }
+
+  return (listing: NamedListing, isTrusted: boolean): Finding | undefined => {
     const { familyNumber, candidates, sourceId } = listing;
     if (familyNumber === null) {
-      return {
-        status: 'ambiguous',
-        families: [...new Set(candidates?.map(heirOf))].filter(isShown),
-      };
+      const heirs = new Set(candidates?.map((number) => book.heirOf(number)));
+      return { status: 'ambiguous', families: [...heirs].filter(isShown) };
     }
-    const span = listed.get(familyNumber);
-    if (span?.leftAt && !span.current) {
-      const from = Math.max(dayOf(span.leftAt), (span.firstDay ?? 0) + 1);
-      const newer = similarTo(listing).filter(
-        ({ number }) => (listed.get(number)?.firstDay ?? 0) >= from,
-      );
-      if (newer.length > 0) return { status: 'dropped', families: newer.slice(0, MAX_SUGGESTIONS) };
-    }
-    if (trusted || listsOf(familyNumber).some((id) => id !== sourceId)) return undefined;
-    const elsewhere = similarTo(listing).filter(
-      ({ number }) => !listsOf(number).includes(sourceId),
-    );
-    return { status: 'unmatched', families: elsewhere.slice(0, MAX_SUGGESTIONS) };
+    const newer = successors(listing);
+    if (newer.length > 0) return { status: 'dropped', families: newer };
+    if (isTrusted || listsOf(familyNumber).some((id) => id !== sourceId)) return undefined;
+    const families = similar(listing, ({ number }) => !listsOf(number).includes(sourceId));
+    return { status: 'unmatched', families };
   };
 }
 
-/** Finds the families with a name or nickname like a record's, the likest first. */
-function similarityIndex(families: readonly FamilyRow[]) {
+/** Finds the wanted families with a name or nickname like a record's, the likest first. */
+function similarFamilies(families: readonly FamilyRow[]) {
   const names = families.flatMap((family) =>
-    [family.name, ...family.aliases].map((name) => ({ family, pairs: letterPairs(name) })),
+    [family.name, ...family.aliases].map((name) => ({ name, family })),
   );
-  const holders = groupBy(
-    names.flatMap(({ pairs }, at) => [...pairs].map((pair) => ({ pair, at }))),
-    ({ pair }) => pair,
-  );
+  const alike = likenessIndex(names, MIN_LIKENESS);
 
-  return ({ name, category }: NamedListing): FamilyRow[] => {
-    const pairs = letterPairs(name);
-    const shared = new Uint8Array(names.length);
-    for (const pair of pairs)
-      for (const { at } of holders.get(pair) ?? []) shared[at] = (shared[at] ?? 0) + 1;
-    const alike: { family: FamilyRow; score: number }[] = [];
-    names.forEach(({ family, pairs: theirs }, at) => {
-      const likeness = overlap(shared[at] ?? 0, pairs.size, theirs.size);
-      if (likeness < MIN_LIKENESS) return;
-      const elsewhere =
-        category && family.category && traitKey(category) !== traitKey(family.category);
-      const score = elsewhere ? likeness * OTHER_CATEGORY : likeness;
-      if (score >= MIN_LIKENESS) alike.push({ family, score });
-    });
-    return [...new Set(alike.sort((a, b) => b.score - a.score).map(({ family }) => family))];
+  return ({ name, category }: NamedListing, isWanted: (family: FamilyRow) => boolean) => {
+    const ranked = alike(name)
+      .map(({ thing: { family }, likeness }) => ({
+        family,
+        score: contradict({ category }, family) ? likeness * OTHER_CATEGORY : likeness,
+      }))
+      .filter(({ family, score }) => score >= MIN_LIKENESS && isWanted(family))
+      .sort((a, b) => b.score - a.score || a.family.number - b.family.number);
+    return [...new Set(ranked.map(({ family }) => family))].slice(0, MAX_SUGGESTIONS);
   };
 }

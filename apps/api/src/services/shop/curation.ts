@@ -27,7 +27,7 @@ const changeShops = <T>(
 export const defineShop = (
   ctx: Context,
   gameId: string,
-  given: Pick<ShopDefinition, 'id'> & Partial<ShopDefinition>,
+  given: Pick<ShopDefinition, 'id'> & Partial<Omit<ShopDefinition, 'sells'>>,
 ) =>
   changeShops(ctx, gameId, async (db, all) => {
     requireSlug(given.id, 'shop');
@@ -64,11 +64,8 @@ export const declareWares = (
   names: string[],
 ) =>
   changeShops(ctx, gameId, async (db, all) => {
-    await addWares(
-      db,
-      pickShop(all, shopId),
-      names.map((name) => ({ name })),
-    );
+    const rows = names.map((name) => ({ name }));
+    await addWares(db, pickShop(all, shopId), rows);
   });
 
 /** Says which item a name stands for, in all of the game's shops. */

@@ -28,7 +28,7 @@ import { addWares, loadWares } from './wares';
  * `stale`: it may show an earlier rotation's stock. `overruled`: the curator or other feeds say
  * otherwise. `late`: it is dated before what is already known.
  */
-type Outcome = 'confirmed' | 'stale' | 'overruled' | 'late';
+export type StockOutcome = 'confirmed' | 'stale' | 'overruled' | 'late';
 
 /** Takes one reading of a feed, which may cover several of the game's shops. */
 export const importStock = (ctx: Context, read: ListRead<StockRow>) =>
@@ -44,7 +44,7 @@ export const importStock = (ctx: Context, read: ListRead<StockRow>) =>
     }
 
     const sold = await loadWares(change.db, source.gameId);
-    const results: { shopId: string; outcome: Outcome }[] = [];
+    const results: { shopId: string; outcome: StockOutcome }[] = [];
     for (const [shop, stock] of stocks) {
       const own = sold.filter((ware) => ware.shopKey === shop.key);
       const reading = { sourceKey: source.key, stock, observedAt };
@@ -74,7 +74,7 @@ async function weighReading(
   shop: ShopRow,
   { sourceKey, ...seen }: { sourceKey: number; stock: Stock; observedAt: Date },
   fingerprint: Fingerprint,
-): Promise<Outcome> {
+): Promise<StockOutcome> {
   const at = seen.observedAt;
   const last = (await readingsOf(db, shop)).find((each) => each.sourceKey === sourceKey);
   const isOvertaken = Number(shop.observedAt) >= rotationAt(shop, +at).endsAt;

@@ -27,16 +27,14 @@ export function itemMatcher(gameId: string, axes: FormAxis[], families: Family[]
   const familiesNamed = (key: string) =>
     new Set(byName.get(key)?.flatMap(({ number }) => survivor(number) ?? []));
 
-  function itemsNamed(name: string): string[] {
-    const words = foldWords(name).split(' ').filter(Boolean);
-    return words.flatMap((_word, formWords) => {
-      const label = words.slice(0, formWords).join('');
-      return [...familiesNamed(words.slice(formWords).join(''))].flatMap((family) =>
-        family.forms
-          .filter((form) => foldName(formLabel(axes, form)) === label)
-          .map((form) => itemId(family, form)),
-      );
-    });
+  /** The items that some folded words stand for, when the first `count` of them are a form's label. */
+  function itemsSplitAt(words: string[], count: number): string[] {
+    const label = words.slice(0, count).join('');
+    return [...familiesNamed(words.slice(count).join(''))].flatMap((family) =>
+      family.forms
+        .filter((form) => foldName(formLabel(axes, form)) === label)
+        .map((form) => itemId(family, form)),
+    );
   }
 
   return (ware: Pick<WareRow, 'name' | 'itemId'>): string | null => {
@@ -45,6 +43,7 @@ export function itemMatcher(gameId: string, axes: FormAxis[], families: Family[]
       const family = survivor(familyNumber);
       if (family?.forms.includes(form)) return itemId(family, form);
     }
-    return sole(itemsNamed(ware.name)) ?? null;
+    const words = foldWords(ware.name).split(' ');
+    return sole(words.flatMap((_, count) => itemsSplitAt(words, count))) ?? null;
   };
 }

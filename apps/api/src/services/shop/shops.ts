@@ -44,13 +44,8 @@ export async function readShops(ctx: Context, gameId: string): Promise<GameShops
   const game = await requireGame(ctx, gameId);
   const all = await gameShops(ctx, gameId);
   const wares = await loadWares(ctx.db, gameId);
-  const [main, ...others] = all.map((shop) =>
-    describeShop(
-      shop,
-      wares.filter((ware) => ware.shopKey === shop.key),
-      ctx.now(),
-    ),
-  );
+  const waresOf = ({ key }: ShopRow) => wares.filter((ware) => ware.shopKey === key);
+  const [main, ...others] = all.map((shop) => describeShop(shop, waresOf(shop), ctx.now()));
   if (!main) throw new Problem('not_found', `${game.name} has no rotating shop.`);
   return { ...main, others };
 }

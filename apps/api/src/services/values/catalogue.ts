@@ -3,50 +3,50 @@ import {
   encodeCatalogue,
   makeFamilyId,
   makeItemId,
-  splitItemId,
   type Catalogue,
   type CatalogueWire,
   type ListPrice,
 } from '@evenhand/contracts';
 import type { Context } from '../../context';
-import type { Database } from '../../db/client';
+import type { FamilyRow } from '../../db/schema/items';
 import type { SourceRow } from '../../db/schema/sources';
-import { groupBy } from '../../lib/group';
 import { describeGame, requireGame } from '../games';
-import { hasValues } from '../imports/compare';
+import { isShown } from '../items/family-book';
 import { qualifiersOf } from '../items/qualifiers';
-import { isShown, loadFamilies, loadListings } from '../items/store';
+import { loadFamilies } from '../items/store';
 import { soldItemIds } from '../shop/wares';
 import { gameSources } from '../sources/registry';
-import { loadFigures } from './figure-store';
+import { hasValues } from './figure-store';
 import { listPrice } from './list-price';
+import { loadPricedList, type PricedList } from './priced-list';
 import { dayOf } from './runs';
 
 /** The catalogue that phones get, so the server's answers are the app's. */
 export const loadCatalogue = async (ctx: Context, gameId: string): Promise<Catalogue> =>
   decodeCatalogue(await loadCatalogueWire(ctx, gameId));
 
+/** The catalogue without its prices, which is all that finding an item by name takes. */
+export const loadItemNames = async (ctx: Context, gameId: string): Promise<Catalogue> =>
+  decodeCatalogue(await buildCatalogue(ctx, gameId, []));
+
 /** Reads from one snapshot, so that an import which commits meanwhile is wholly in or out. */
-export const loadCatalogueWire = (ctx: Context, gameId: string): Promise<CatalogueWire> =>
-  ctx.db.transaction((db) => buildCatalogue({ ...ctx, db }, gameId), {
+export function loadCatalogueWire(outer: Context, gameId: string): Promise<CatalogueWire> {
+  const build = async (ctx: Context) =>
+    buildCatalogue(ctx, gameId, (await gameSources(ctx, gameId)).filter(hasValues));
+  return outer.db.transaction((db) => build({ ...outer, db }), {
     isolationLevel: 'repeatable read',
   });
+}
 
-async function buildCatalogue(ctx: Context, gameId: string): Promise<CatalogueWire> {
+async function buildCatalogue(ctx: Context, gameId: string, sources: SourceRow[]) {
   const game = await describeGame(ctx, await requireGame(ctx, gameId));
-  const lists = (await gameSources(ctx, gameId)).filter(hasValues);
-  const pricers: Pricer[] = [];
-  for (const list of lists) pricers.push(await loadPricer(ctx.db, list));
   const stored = await loadFamilies(ctx.db, gameId);
-  const merged: Record<string, string> = {};
-  for (const { number, mergedInto } of stored) {
-    if (mergedInto) merged[makeFamilyId(gameId, number)] = makeFamilyId(gameId, mergedInto);
+  const sold = await soldItemIds(ctx.db, gameId);
+  const lists: PricedList[] = [];
+  for (const source of sources) {
+    lists.push(await loadPricedList(ctx.db, source, dayOf(Number(source.measuredAt)) - 7));
   }
-  const sold = new Set(
-    [...(await soldItemIds(ctx.db, gameId))]
-      .map(splitItemId)
-      .map(({ familyId, form }) => makeItemId(merged[familyId] ?? familyId, form)),
-  );
+
   const shown = stored.filter(isShown);
   const qualifiers = qualifiersOf(shown);
   const families = shown.map(({ number, name, aliases, category, rarity, imageUrl, forms }) => ({
@@ -60,21 +60,26 @@ async function buildCatalogue(ctx: Context, gameId: string): Promise<CatalogueWi
     items: forms.map((form) => ({
       form,
       inShop: sold.size > 0 && sold.has(makeItemId(makeFamilyId(gameId, number), form)),
-      prices: pricers.map((price) => price(number, form)).filter((price) => price !== undefined),
+      prices: pricesOf(lists, number, form),
     })),
   }));
-  return encodeCatalogue({ game, lists, families, merged });
+  return encodeCatalogue({ game, lists: sources, families, merged: mergedIds(stored) });
 }
 
-type Pricer = (familyNumber: number, form: string) => ListPrice | undefined;
+function pricesOf(lists: PricedList[], familyNumber: number, form: string): ListPrice[] {
+  const prices: ListPrice[] = [];
+  for (const { source, families } of lists) {
+    const series = families.get(familyNumber)?.get(form);
+    const price = series && listPrice(source, series.runs);
+    if (price) prices.push(price);
+  }
+  return prices;
+}
 
-async function loadPricer(db: Database, list: SourceRow): Promise<Pricer> {
-  const listings = groupBy(await loadListings(db, list.key), (listing) => listing.familyNumber);
-  const figures = await loadFigures(db, list, dayOf(Number(list.measuredAt)) - 7);
-  return (familyNumber, form) => {
-    const runs = listings
-      .get(familyNumber)
-      ?.flatMap(({ number }) => figures.get(number)?.get(form)?.runs ?? []);
-    return runs && listPrice(list, runs);
-  };
+function mergedIds(families: FamilyRow[]): Record<string, string> {
+  const merged: Record<string, string> = {};
+  for (const { gameId, number, mergedInto } of families) {
+    if (mergedInto) merged[makeFamilyId(gameId, number)] = makeFamilyId(gameId, mergedInto);
+  }
+  return merged;
 }

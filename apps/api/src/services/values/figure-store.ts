@@ -7,7 +7,7 @@ import { figures, type FigureRow } from '../../db/schema/values';
 import type { Run } from './runs';
 
 /** The figures of one form of one record. `stored` is how the database holds `runs`. */
-export interface Series {
+interface Series {
   runs: Run[];
   stored: FigureRow[];
 }
@@ -15,15 +15,20 @@ export interface Series {
 /** A list's figures by listing number and form. */
 export type ListFigures = Map<number, Map<string, Series>>;
 
-export interface FigureChanges {
+interface FigureChanges {
   removed: FigureRow[];
   added: FigureRow[];
 }
 
+export const hasValues = (source: SourceRow): boolean => source.measuredAt !== null;
+
 export const latestOrSince = (day: number) =>
   or(eq(figures.latest, true), gte(figures.measuredAt, day * DAY));
 
-export const toRun = (row: FigureRow, source: Pick<SourceRow, 'measuredAt'>): Run => ({
+export const toRun = (
+  row: Pick<FigureRow, keyof Run>,
+  source: Pick<SourceRow, 'measuredAt'>,
+): Run => ({
   firstDay: row.firstDay,
   value: row.value,
   demand: row.demand,
@@ -64,9 +69,9 @@ export function figureChanges(
   listMeasuredAt: number,
 ): FigureChanges {
   const changes: FigureChanges = { removed: [], added: [] };
-  for (const [listingNumber, forms] of list) {
-    for (const [form, { runs, stored }] of forms) {
-      const rows = runs.map((run, at) => ({
+  list.forEach((forms, listingNumber) => {
+    forms.forEach(({ runs, stored }, form) => {
+      const wanted = runs.map((run, at) => ({
         sourceKey,
         listingNumber,
         form,
@@ -77,26 +82,20 @@ export function figureChanges(
         changedAt: run.changedAt,
         latest: at === runs.length - 1,
       }));
-      compare(stored, rows, changes);
-    }
-  }
+      collectMissing(stored, wanted, changes.removed);
+      collectMissing(wanted, stored, changes.added);
+    });
+  });
   return changes;
 }
 
-/** Walks two lists of rows, both oldest first, and notes those that only one of them has. */
-function compare(
-  stored: FigureRow[],
-  wanted: FigureRow[],
-  { removed, added }: FigureChanges,
-): void {
+/** Collects the `rows` that `others` lack. Both stand oldest first. */
+function collectMissing(rows: FigureRow[], others: FigureRow[], missing: FigureRow[]): void {
   let at = 0;
-  for (const row of stored) {
-    for (let next = wanted[at]; next && next.firstDay < row.firstDay; next = wanted[++at])
-      added.push(next);
-    if (sameFigure(row, wanted[at])) at += 1;
-    else removed.push(row);
+  for (const row of rows) {
+    while ((others[at]?.firstDay ?? Infinity) < row.firstDay) at += 1;
+    if (!sameFigure(row, others[at])) missing.push(row);
   }
-  added.push(...wanted.slice(at));
 }
 
 const sameFigure = (a: FigureRow, b: FigureRow | undefined): boolean =>

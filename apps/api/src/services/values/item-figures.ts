@@ -1,6 +1,5 @@
 import { ItemId, makeFamilyId, makeItemId, splitItemId } from '@evenhand/contracts';
-import { and, eq, inArray, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Database } from '../../db/client';
 import { families, listings } from '../../db/schema/items';
 import { sources, type SourceRow } from '../../db/schema/sources';
@@ -18,7 +17,7 @@ export interface ItemFigures {
   lists: { list: ListUnit & Pick<SourceRow, 'id' | 'name' | 'copyOf'>; runs: Run[] }[];
 }
 
-/** The figures of a few of a game's items, by index look-ups alone. Unknown ids are left out. */
+/** The figures of a few of a game's items, by the ids asked for. Unknown ids are left out. */
 export async function loadItemFigures(
   db: Database,
   gameId: string,
@@ -31,20 +30,14 @@ export async function loadItemFigures(
     .filter((item) => item.gameId === gameId);
   const found = new Map<string, ItemFigures>();
   if (asked.length === 0) return found;
-  const heirs = await loadHeirs(
-    db,
-    gameId,
-    asked.map((item) => item.familyNumber),
-  );
-  const numbers = [...heirs.values()].map(({ number }) => number);
-  const rows = await loadRows(
-    db,
-    gameId,
-    numbers,
-    [...new Set(asked.map(({ form }) => form))],
+  const heirs = await loadHeirs(db, gameId, [...new Set(asked.map((item) => item.familyNumber))]);
+  const rows = await loadRows(db, gameId, {
+    numbers: [...heirs.values()].map(({ number }) => number),
+    forms: [...new Set(asked.map(({ form }) => form))],
     sinceDay,
-  );
+  });
   const byItem = groupBy(rows, ({ familyNumber, figure }) => `${familyNumber} ${figure.form}`);
+
   for (const { id, familyNumber, form } of asked) {
     const heir = heirs.get(familyNumber);
     if (!heir?.forms.includes(form)) continue;
@@ -62,45 +55,46 @@ export async function loadItemFigures(
 
 /** For each family number, that family or the one that it was merged into. */
 async function loadHeirs(db: Database, gameId: string, numbers: number[]) {
-  const heir = alias(families, 'heir');
-  const rows = await db
-    .select({ asked: families.number, number: heir.number, forms: heir.forms })
-    .from(families)
-    .innerJoin(
-      heir,
-      and(
-        eq(heir.gameId, families.gameId),
-        eq(heir.number, sql`coalesce(${families.mergedInto}, ${families.number})`),
-      ),
-    )
-    .where(and(eq(families.gameId, gameId), inArray(families.number, numbers)));
-  return new Map(rows.map((row) => [row.asked, row]));
+  const load = (wanted: number[]) =>
+    db
+      .select({ number: families.number, forms: families.forms, mergedInto: families.mergedInto })
+      .from(families)
+      .where(and(eq(families.gameId, gameId), inArray(families.number, wanted)));
+  const asked = await load(numbers);
+  const merged = asked.flatMap(({ mergedInto }) => mergedInto ?? []);
+  const heirs = merged.length > 0 ? await load(merged) : [];
+  return new Map(
+    asked.map((family) => [
+      family.number,
+      heirs.find(({ number }) => number === family.mergedInto) ?? family,
+    ]),
+  );
 }
 
 function loadRows(
   db: Database,
   gameId: string,
-  numbers: number[],
-  forms: string[],
-  sinceDay: number,
+  { numbers, forms, sinceDay }: { numbers: number[]; forms: string[]; sinceDay: number },
 ) {
+  // An ordered subquery is run once for each listing, so it goes by the index even just after a
+  // large import, when the planner has no statistics and a plain join reads the whole list.
+  const own = db
+    .select()
+    .from(figures)
+    .where(and(figuresOfListing, inArray(figures.form, forms), latestOrSince(sinceDay)))
+    .orderBy(figures.form, figures.firstDay)
+    .as('own');
+  const { form, firstDay, value, demand, changedAt } = own;
   const { id, name, copyOf, ownUnit, ratio, pastRatios, measuredAt } = sources;
   return db
     .select({
       familyNumber: listings.familyNumber,
       list: { id, name, copyOf, ownUnit, ratio, pastRatios, measuredAt },
-      figure: figures,
+      figure: { form, firstDay, value, demand, changedAt, measuredAt: own.measuredAt },
     })
     .from(listings)
     .innerJoin(sources, eq(sources.key, listings.sourceKey))
-    .innerJoin(figures, figuresOfListing)
-    .where(
-      and(
-        eq(sources.gameId, gameId),
-        inArray(listings.familyNumber, numbers),
-        inArray(figures.form, forms),
-        latestOrSince(sinceDay),
-      ),
-    )
+    .crossJoinLateral(own)
+    .where(and(eq(sources.gameId, gameId), inArray(listings.familyNumber, numbers)))
     .orderBy(sources.position, sources.key, listings.number);
 }

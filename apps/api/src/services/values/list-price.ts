@@ -1,26 +1,12 @@
 import type { ListPrice } from '@evenhand/contracts';
-import { covers, dayOf, type Run } from './runs';
+import { dayOf, newestRun, type Run } from './runs';
 import { inGameUnit, ratioOn, type ListUnit } from './units';
 
-export interface DetailedPrice extends ListPrice {
+interface DetailedPrice extends ListPrice {
   demand: string | null;
   listedValue: number;
   changedAt: number | null;
   monthAgo: number | null;
-}
-
-/**
- * The newest run, on a day if one is given. Runs overlap where several of a list's records are
- * linked to one item, and then a priced one wins a tie.
- */
-function newestRun(runs: readonly Run[], day?: number): Run | undefined {
-  let best: Run | undefined;
-  for (const run of runs) {
-    if (day !== undefined && !covers(run, day)) continue;
-    const lead = best ? run.measuredAt - best.measuredAt : 1;
-    if (lead > 0 || (lead === 0 && best?.value === null)) best = run;
-  }
-  return best;
 }
 
 /** A list's figure for an item on one day, in the game's unit. Null if it gave none. */
@@ -65,7 +51,8 @@ function comparable(
   const listed = newestRun(runs, day)?.value;
   if (listed == null) return null;
   if (!unit.ownUnit || ratioOn(unit, day) === unit.ratio) return inGameUnit(unit, listed);
-  const [then, today] = [inGameUnit(unit, listed, day) ?? 0, inGameUnit(unit, listed) ?? 0];
   const value = inGameUnit(unit, latest) ?? 0;
-  return Math.abs(then - value) < Math.abs(today - value) ? then : today;
+  const atOldRatio = inGameUnit(unit, listed, day) ?? 0;
+  const atNewRatio = inGameUnit(unit, listed) ?? 0;
+  return Math.abs(atOldRatio - value) < Math.abs(atNewRatio - value) ? atOldRatio : atNewRatio;
 }

@@ -1,7 +1,7 @@
 import { formatAge, plural } from '@evenhand/contracts';
 import type { SourceDescription } from '../../services/sources/overview';
 import type { ReadOutcome } from '../../services/sources/read-source';
-import { table } from '../terminal';
+import { lines, table } from '../terminal';
 
 export function sourcesText(lists: SourceDescription[], now: number): string {
   const rows = lists.map((list) => [
@@ -17,7 +17,7 @@ export function sourcesText(lists: SourceDescription[], now: number): string {
     lastError ? `${gameId}/${id}: ${lastError}` : [],
   );
   const head = ['Game', 'List', 'Kind', 'Reading', 'Health', 'Measured', 'Remarks'];
-  return [table(head, rows), ...errors].join('\n');
+  return lines(table(head, rows), ...errors);
 }
 
 function remarks({ ownUnit, ratio, copyOf, suspectedCopyOf }: SourceDescription): string {
@@ -31,10 +31,10 @@ function remarks({ ownUnit, ratio, copyOf, suspectedCopyOf }: SourceDescription)
 }
 
 export const enabledText = (gameId: string, lists: SourceDescription[]): string =>
-  [
+  lines(
     ...lists.map(({ id, kind, terms }) => `${id} (${kind}) is on.\n  Terms: ${terms}`),
     `\nThe worker reads them when due. To read now: sources read --game ${gameId}`,
-  ].join('\n');
+  );
 
 export function outcomeText(outcome: ReadOutcome, dryRun: boolean): string {
   const { sourceId, status, rows = 0, warnings = [], error } = outcome;
@@ -44,7 +44,5 @@ export function outcomeText(outcome: ReadOutcome, dryRun: boolean): string {
     failed: `failed. ${error}`,
     skipped: 'skipped, as a worker is reading it or just has.',
   };
-  return [`${sourceId}: ${texts[status]}`, ...warnings.map((text) => `  Warning: ${text}`)].join(
-    '\n',
-  );
+  return lines(`${sourceId}: ${texts[status]}`, ...warnings.map((text) => `  Warning: ${text}`));
 }

@@ -1,12 +1,12 @@
 import { MINUTE, SECOND } from '@evenhand/contracts';
-import type { Context } from '../../context';
-import type { SourceRow } from '../../db/schema/sources';
-import { Problem } from '../../lib/problem';
-import { listSources } from '../../services/sources/overview';
-import { readSource, type ReadOutcome } from '../../services/sources/read-source';
-import { addressesOf, pickSource } from '../../services/sources/settings';
-import type { CuratorSession } from '../session';
-import { outcomeText } from './print';
+import type { Context } from '../context';
+import type { SourceRow } from '../db/schema/sources';
+import { Problem } from '../lib/problem';
+import { listSources } from '../services/sources/overview';
+import { readSource, type ReadOutcome } from '../services/sources/read-source';
+import { addressesOf, pickSource } from '../services/sources/settings';
+import type { CuratorSession } from './session';
+import { outcomeText } from './text/sources';
 
 const MAX_TIMEOUT = 5 * MINUTE;
 
