@@ -1,14 +1,10 @@
 import { DAY, toInstant } from '@evenhand/contracts';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { toast } from 'sonner-native';
 import { CODE, createStandInBackend, OTHER_GAME } from '../stand-in';
 import { renderApp } from '../support/render-app';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-
-// A toast's timer would outlive the test.
-afterEach(() => void toast.dismiss());
 
 const QUESTION = 'Did it work?';
 

@@ -7,8 +7,6 @@ import { entry, failWrites, openStore } from '../data/support';
 import { createMemoryDevice, createStandInBackend, ITEMS } from '../stand-in';
 import { renderApp } from '../support/render-app';
 
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => (props) => props.children);
-
 const mockFiles = new Map();
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { act, cleanup, configure, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { Dimensions } from 'react-native';
+import { toast } from 'sonner-native';
 import { Providers } from '@/components/shell/providers';
 import { createRuntime } from '@/services/runtime';
 import { createMemoryDevice, createStandInBackend, GAME } from '../stand-in';
@@ -24,6 +25,7 @@ configure({ asyncUtilTimeout: 10_000 });
 beforeEach(() => Dimensions.set({ window: PHONE, screen: PHONE }));
 afterEach(() => {
   cleanup();
+  toast.dismiss();
   runtimes.splice(0).forEach((runtime) => runtime.queryClient.cancelQueries());
 });
 

@@ -2,7 +2,6 @@ import { ArrowUpRightIcon } from 'phosphor-react-native/src/icons/ArrowUpRight';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { webOpener } from '@/components/ui/web-link';
-import { onKeys } from '@/lib/keys';
 
 interface LinkRowProps {
   title: string;
@@ -20,7 +19,6 @@ export function LinkRow({ address, ...words }: LinkRowProps) {
       role="link"
       trailing={<Icon icon={ArrowUpRightIcon} size={16} tone="faded" />}
       onPress={open}
-      {...onKeys({ Enter: open })}
     />
   );
 }

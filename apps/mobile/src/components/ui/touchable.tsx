@@ -10,8 +10,14 @@ const FEEDBACK = {
   dim: 'active:opacity-70 web:outline-offset-2 web:hover:opacity-85',
 };
 
-/** Browsers press a button with Space, and leave these roles to the page. */
-const SPACE_ROLES = new Set<PressableProps['role']>(['switch', 'checkbox', 'radio', 'tab']);
+/** The keys that press these roles, which a browser leaves to the page. */
+const ROLE_KEYS: Record<string, string> = {
+  switch: ' ',
+  checkbox: ' ',
+  radio: ' ',
+  tab: ' ',
+  link: 'Enter',
+};
 
 export interface TouchableProps extends Omit<PressableProps, 'onPress'> {
   ref?: Ref<View>;
@@ -32,7 +38,7 @@ export function Touchable({
     tick();
     onPress?.();
   };
-  const takesSpace = SPACE_ROLES.has(role) && !props.disabled;
+  const key = props.disabled ? undefined : ROLE_KEYS[role];
   return (
     <Pressable
       role={role}
@@ -42,7 +48,7 @@ export function Touchable({
         props.disabled ? 'opacity-40' : FEEDBACK[feedback],
         className,
       )}
-      {...(takesSpace && onKeys({ ' ': press }))}
+      {...(key !== undefined && onKeys({ [key]: press }))}
       {...props}
     />
   );
