@@ -20,17 +20,16 @@ export function readLayout({ game, families, merged }: CatalogueWire) {
     const skippedAt = readCells(families.skipped);
     const numbers: number[] = [];
     const firstRows: number[] = [];
-    const positions = new Map<number, number>();
     let row = 0;
     for (let position = 0, number = 0; position < families.names.length; position++) {
-      number += Number(skippedAt(position)) + 1;
+      number += +skippedAt(position) + 1;
       numbers.push(number);
       firstRows.push(row);
-      positions.set(number, position);
       row += formsAt(position).length;
     }
-    return { numbers, firstRows, positions, rowCount: row };
+    return { numbers, firstRows, rowCount: row };
   });
+  const positions = once(() => new Map(index().numbers.map((number, at) => [number, at])));
 
   const familyIdAt = (position: number) => makeFamilyId(game.id, index().numbers[position] ?? 0);
   const firstRowAt = (position: number) => index().firstRows[position] ?? 0;
@@ -48,7 +47,7 @@ export function readLayout({ game, families, merged }: CatalogueWire) {
     let id: string | undefined = first;
     for (let hops = 0; id !== undefined && hops <= mergedInto.size; hops++) {
       const { gameId, familyId, familyNumber, form } = splitItemId(id);
-      const position = gameId === game.id ? index().positions.get(familyNumber) : undefined;
+      const position = gameId === game.id ? positions().get(familyNumber) : undefined;
       const result = position === undefined ? undefined : read(position, form);
       if (result !== undefined) return result;
       const heir = mergedInto.get(familyId);

@@ -25,13 +25,15 @@ export function scanAsTyped({ keys, spaced }: Spellings, words: string[], found:
   const typed = words.join('');
   const wholeWords = ` ${words.join(' ')} `;
   const parts = longestFirst(words);
-  const probe = parts[0] ?? '';
-  keys.forEach((key, at) => {
-    if (!key.includes(probe)) return;
+  const wordStart = ` ${parts[0]}`;
+  const [texts, probe] = typed.length === 1 ? [spaced, wordStart] : [keys, parts[0] ?? ''];
+  texts.forEach((text, at) => {
+    if (!text.includes(probe)) return;
+    const key = keys[at] ?? '';
     const name = spaced[at] ?? '';
     if (key === typed) found(at, FIT.exact);
     else if (key.startsWith(typed) || name.includes(wholeWords)) found(at, FIT.startOrWholeWords);
-    else if (startsWords(parts, name, 0)) found(at, FIT.wordStarts);
+    else if (name.includes(wordStart) && startsWords(parts, name, 0)) found(at, FIT.wordStarts);
     else if (typed.length >= SHORTEST_INSIDE && key.includes(typed)) found(at, FIT.inside);
   });
 }
@@ -49,11 +51,10 @@ export function scanInitials({ spaced }: Spellings, words: string[], found: Foun
 export function scanTypos({ keys, spaced }: Spellings, words: string[], found: Found): void {
   const typed = words.join('');
   if (typed.length < SHORTEST_TYPO) return;
-  // One slip cannot spoil both ends, whichever order the words are in.
-  const half = Math.floor((typed.length - 1) / 2);
-  const head = (words[0] ?? '').slice(0, typed.length - 1 - half);
-  const tail = (words.at(-1) ?? '').slice(-half);
   const parts = longestFirst(words);
+  const [head, tail] = endsOf(
+    words.filter((word) => word.length >= SHORTEST_INSIDE || word === parts[0]),
+  );
   keys.forEach((key, at) => {
     if (!key.includes(head) && !key.includes(tail)) return;
     if (nearlyEquals(typed, key)) found(at, FIT.typo);
@@ -61,6 +62,17 @@ export function scanTypos({ keys, spaced }: Spellings, words: string[], found: F
       found(at, FIT.typoInPart);
     }
   });
+}
+
+/** Two stretches that one slip cannot both spoil, whichever order the words are in. */
+function endsOf(words: string[]): [string, string] {
+  const { length } = words.join('');
+  const half = Math.floor((length - 1) / 2);
+  const last = words.at(-1) ?? '';
+  return [
+    (words[0] ?? '').slice(0, length - 1 - half),
+    last.slice(Math.max(0, last.length - half)),
+  ];
 }
 
 const longestFirst = (words: string[]) => [...words].sort((a, b) => b.length - a.length);

@@ -25,7 +25,9 @@ export function resolveItem(catalogue: Catalogue, text: string, now: number): Re
   const readings = readingsOf(catalogue.game.formAxes, foldWords(typed).split(' '));
   const bare = itemsRead(catalogue, readings.slice(0, 1), spelledExactly, now);
   const folded = bare.length > 0 ? bare : itemsRead(catalogue, readings, spelledExactly, now);
-  const [item, ...others] = folded;
+  // "Sword" and "Sword+" fold alike.
+  const asTyped = folded.filter(({ name }) => name.toLowerCase() === typed);
+  const [item, ...others] = asTyped.length > 0 ? asTyped : folded;
   if (item && others.length === 0) return { kind: 'item', item };
 
   const items = item ? folded : suggestItems(catalogue, typed, now);

@@ -18,9 +18,6 @@ export interface Spellings {
   ownerAt(at: number): Owner;
 }
 
-// Not a character of any script, but one that folding keeps.
-const JOINT = '\ud7ff';
-
 export const spellingsOf = onceFor((catalogue: Catalogue): Spellings => {
   const { names, aliases } = catalogue;
   const texts = [...names];
@@ -38,16 +35,21 @@ export const spellingsOf = onceFor((catalogue: Catalogue): Spellings => {
 
   const folded = foldTogether(texts);
   return {
-    spaced: folded.split(JOINT),
-    keys: folded.replaceAll(' ', '').split(JOINT),
+    spaced: folded.split('\n'),
+    keys: folded.replaceAll(' ', '').split('\n'),
     ownerAt: (at) => others[at - names.length] ?? { position: at, alias: null },
   };
 });
 
-/** Without a JIT, one native pass over all names is several times quicker than a call for each. */
+/**
+ * A padded line for each text. Without a JIT, a few native passes over all of them are several
+ * times quicker than folding each, so only the rare characters go through `foldWords`.
+ */
 function foldTogether(texts: string[]): string {
-  const clean = texts.join('').includes(JOINT)
-    ? texts.map((text) => text.replaceAll(JOINT, ''))
-    : texts;
-  return ` ${foldWords(clean.join(` ${JOINT} `))} `;
+  const lines = texts.join('').includes('\n') ? texts.map(foldWords) : texts;
+  let folded = ` ${lines.join(' \n ')} `
+    .toLowerCase()
+    .replace(/[^a-z0-9 \n]+/g, (rare) => foldWords(`a${rare}a`).slice(1, -1));
+  while (folded.includes('  ')) folded = folded.replaceAll('  ', ' ');
+  return folded;
 }
