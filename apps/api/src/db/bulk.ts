@@ -1,5 +1,5 @@
 import { getTableColumns, sql, type SQL, type SQLChunk } from 'drizzle-orm';
-import type { PgTable } from 'drizzle-orm/pg-core';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from './client';
 
 // Rows travel as one JSON array for each column, which is many times quicker than having the
@@ -18,23 +18,24 @@ const columnsOf = (table: PgTable, keys?: string[]) =>
     .filter(([key]) => keys?.includes(key) ?? true)
     .map(([key, column]) => ({ key, column }));
 
-/** The rows as a few `select` statements. */
+/** Rows that all differ from each other, as a few `select` statements. */
 function* batches(table: PgTable, rows: readonly Record<string, unknown>[], keys?: string[]) {
-  const columns = columnsOf(table, keys);
-  const names = columns.map(({ key }) => sql.identifier(key));
-  const typed = columns.map(
-    ({ key, column }) => sql`${sql.identifier(key)}::${sql.raw(column.getSQLType())}`,
-  );
   for (let at = 0; at < rows.length; at += ROWS_PER_STATEMENT) {
     const batch = rows.slice(at, at + ROWS_PER_STATEMENT);
-    const arrays = columns.map(({ key, column }) => {
-      const cells = batch.map(({ [key]: cell }) =>
-        cell == null ? null : column.mapToDriverValue(cell),
-      );
-      return sql`json_array_elements_text(${JSON.stringify(cells)})`;
+    const columns = columnsOf(table, keys).map(({ key, column }) => {
+      const cells = batch.map((row) => row[key]);
+      return sql`${cellsOf(column, cells)}::${sql.raw(column.getSQLType())}`;
     });
-    yield sql`select ${commas(typed)} from rows from (${commas(arrays)}) as given(${commas(names)})`;
+    yield sql`select ${commas(columns)}`;
   }
+}
+
+/** A column's cells as a set, or as one value where they are all the same. */
+function cellsOf(column: PgColumn, cells: unknown[]): SQL {
+  const encode = (cell: unknown) => (cell == null ? null : column.mapToDriverValue(cell));
+  return cells.every((cell) => cell === cells[0])
+    ? sql`${encode(cells[0])}`
+    : sql`json_array_elements_text(${JSON.stringify(cells.map(encode))})`;
 }
 
 export async function insertRows<T extends PgTable>(

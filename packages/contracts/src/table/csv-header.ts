@@ -1,6 +1,5 @@
 import Papa from 'papaparse';
-import { foldName } from '../core';
-import { columnsByKey, TableError, type TableShape } from './table';
+import { columnFinder, TableError, type TableShape } from './table';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const LINES_SEARCHED = 30;
@@ -22,13 +21,13 @@ export function findHeader<Column extends string>(
   text: string,
   shape: TableShape<Column>,
 ): CsvHeader<Column> {
-  const byKey = columnsByKey(shape);
+  const findColumn = columnFinder(shape);
   let missing = shape.required;
   let end = 0;
 
   for (const [at, line] of text.split('\n', LINES_SEARCHED).entries()) {
     end += line.length + 1;
-    const { separator, columns, named } = splitBest(line, byKey);
+    const { separator, columns, named } = splitBest(line, findColumn);
     const lacking = shape.required.filter((column) => !named.includes(column));
     if (lacking.length < missing.length) missing = lacking;
     if (lacking.length > 0) continue;
@@ -43,10 +42,13 @@ export function findHeader<Column extends string>(
 }
 
 /** Splits a line at the separator that finds most columns in it. */
-function splitBest<Column extends string>(line: string, byKey: Map<string, Column>) {
+function splitBest<Column extends string>(
+  line: string,
+  findColumn: (heading: string) => Column | undefined,
+) {
   const splits = SEPARATORS.map((separator) => {
     const [cells = []] = Papa.parse<string[]>(line, { delimiter: separator }).data;
-    const columns = cells.map((cell) => byKey.get(foldName(cell)));
+    const columns = cells.map(findColumn);
     return { separator, columns, named: columns.filter(Boolean) };
   });
   return splits.reduce((best, next) => (next.named.length > best.named.length ? next : best));

@@ -6,15 +6,18 @@ import {
   TableError,
   tooManyRows,
   type Table,
+  type TableRow,
   type TableShape,
 } from './table';
 
 const MAX_LINE_LENGTH = 50_000;
 const MAX_COLUMNS = 256;
 
-interface CsvRecord {
-  line: number;
-  fields: string[];
+interface CsvRow<Column extends string> extends TableRow<Column> {
+  /** How many cells it has, those that are not read included. */
+  width: number;
+  /** It has text past the header's last column. */
+  overflows: boolean;
 }
 
 export function readCsv<Column extends string>(
@@ -24,17 +27,17 @@ export function readCsv<Column extends string>(
   checkSize(saved);
   const text = saved.replace(/\r\n?/g, '\n');
   const header = findHeader(text, shape);
-  const records = parseRecords(text.slice(header.end), header);
-  if (!text.endsWith('\n')) checkLastRecord(records, header);
-  checkWidths(records, header, shape.required);
-
+  const rows: CsvRow<Column>[] = [];
   const places = columnsOf(shape).map((column) => ({ column, at: header.columns.indexOf(column) }));
-  const rows = records.map(({ line, fields }) => {
+  forEachRecord(text.slice(header.end), header, (line, fields) => {
     const cells = {} as Record<Column, string>;
     for (const { column, at } of places) cells[column] = at < 0 ? '' : (fields[at] ?? '');
-    return { line, cells };
+    const overflows = fields.slice(header.columns.length).some(hasText);
+    rows.push({ line, cells, width: fields.length, overflows });
   });
-  return { rows, separator: header.separator };
+  if (!text.endsWith('\n')) checkLastRow(rows, header);
+  checkWidths(rows, header, shape.required);
+  return { rows: rows.map(({ line, cells }) => ({ line, cells })), separator: header.separator };
 }
 
 /** Refuses a file that is too big before any memory goes on its cells. */
@@ -51,12 +54,16 @@ function checkSize(text: string): void {
 
 const hasText = (field: string): boolean => field.trim() !== '';
 
-function parseRecords(body: string, header: CsvHeader<string>): CsvRecord[] {
+/** Visits the records that are not empty. */
+function forEachRecord(
+  body: string,
+  header: CsvHeader<string>,
+  visit: (line: number, fields: string[]) => void,
+): void {
   const { separator } = header;
   // People type a space after the separator, and CSV only opens a quote straight after it.
   const spacedQuote = new RegExp(`(^|[${separator}]) *("[^"]*(?:""[^"]*){0,1000}")`, 'gm');
   const csv = body.includes(' "') ? body.replace(spacedQuote, '$1$2') : body;
-  const records: CsvRecord[] = [];
   let line = header.line;
   function step({ data: fields, errors }: Papa.ParseStepResult<string[]>): void {
     line += 1;
@@ -68,18 +75,17 @@ function parseRecords(body: string, header: CsvHeader<string>): CsvRecord[] {
     if (fields.length > MAX_COLUMNS) {
       throw new TableError(`Row ${line} has over ${MAX_COLUMNS} cells.`);
     }
-    if (fields.some(hasText)) records.push({ line, fields });
+    if (fields.some(hasText)) visit(line, fields);
   }
   Papa.parse<string[]>(csv, { delimiter: separator, newline: '\n', step });
-  return records;
 }
 
 /** Typed rows may leave out their last cells. When only the final one does, the rest was lost. */
-function checkLastRecord(records: CsvRecord[], { columns }: CsvHeader<string>): void {
-  const short = records.find(({ fields }) => fields.length < columns.length);
-  if (short && short === records.at(-1) && records.length > 1) {
+function checkLastRow(rows: CsvRow<string>[], { columns }: CsvHeader<string>): void {
+  const short = rows.find(({ width }) => width < columns.length);
+  if (short && short === rows.at(-1) && rows.length > 1) {
     throw new TableError(
-      `Row ${short.line} stops after ${short.fields.length} of ${columns.length} cells. ` +
+      `Row ${short.line} stops after ${short.width} of ${columns.length} cells. ` +
         'The file looks cut off.',
     );
   }
@@ -87,20 +93,19 @@ function checkLastRecord(records: CsvRecord[], { columns }: CsvHeader<string>): 
 
 /** An unquoted 2,175 shifts every later cell, so a row that is too wide is never trimmed. */
 function checkWidths(
-  records: CsvRecord[],
+  rows: CsvRow<string>[],
   { columns }: CsvHeader<string>,
   required: readonly string[],
 ): void {
   const needed = Math.max(...required.map((column) => columns.indexOf(column))) + 1;
-  const narrowest = records.reduce((least, { fields }) => Math.min(least, fields.length), Infinity);
-  for (const { line, fields } of records) {
-    if (fields.length < needed) {
+  const narrowest = rows.reduce((least, { width }) => Math.min(least, width), Infinity);
+  for (const { line, width, overflows } of rows) {
+    if (width < needed) {
       throw new TableError(`Row ${line} ends before its "${columns[needed - 1]}" cell.`);
     }
-    if (fields.length <= columns.length) continue;
-    if (fields.length > narrowest || fields.slice(columns.length).some(hasText)) {
+    if (overflows || width > Math.max(columns.length, narrowest)) {
       throw new TableError(
-        `Row ${line} has ${fields.length} cells, but the header has ${columns.length}. ` +
+        `Row ${line} has ${width} cells, but the header has ${columns.length}. ` +
           'Put quotation marks around a cell that holds the separator, as in "2,175".',
       );
     }

@@ -1,6 +1,5 @@
-import { foldName } from '../core';
 import {
-  columnsByKey,
+  columnFinder,
   columnsOf,
   MAX_TABLE_ROWS,
   TableError,
@@ -14,7 +13,7 @@ export function readJsonArray<Column extends string>(
   shape: TableShape<Column>,
 ): Table<Column> {
   const columns = columnsOf(shape);
-  const byKey = columnsByKey(shape);
+  const findColumn = columnFinder(shape);
   const blank = Object.fromEntries(columns.map((column) => [column, ''])) as Record<Column, string>;
   const seen = new Set<Column>();
 
@@ -25,7 +24,7 @@ export function readJsonArray<Column extends string>(
     }
     const cells = { ...blank };
     for (const [key, value] of Object.entries(entry)) {
-      const column = byKey.get(key) ?? byKey.get(foldName(key));
+      const column = findColumn(key);
       if (!column) continue;
       const parts: unknown[] =
         Array.isArray(value) && shape.lists?.includes(column) ? value : [value];

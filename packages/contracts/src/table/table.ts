@@ -37,9 +37,17 @@ export const columnsOf = <Column extends string>(shape: TableShape<Column>): Col
   ...(shape.optional ?? []),
 ];
 
-/** The columns under their folded names, so that "Image URL" finds `image_url`. */
-export const columnsByKey = <Column extends string>(shape: TableShape<Column>) =>
-  new Map(columnsOf(shape).map((column) => [foldName(column), column]));
+/** No column's name is longer, and folding a very long one is slow. */
+const MAX_HEADING_LENGTH = 100;
+
+/** Finds the column that a heading names, as "Image URL" does `image_url`. */
+export function columnFinder<Column extends string>(shape: TableShape<Column>) {
+  const byKey = new Map(columnsOf(shape).map((column) => [foldName(column), column]));
+  return (heading: string): Column | undefined =>
+    heading.trim().length > MAX_HEADING_LENGTH
+      ? undefined
+      : (byKey.get(heading) ?? byKey.get(foldName(heading)));
+}
 
 /** A cell's text for a message. */
 export const quoteCell = (text: string): string =>
