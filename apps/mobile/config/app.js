@@ -22,6 +22,8 @@ exports.sharedAppConfig = (assets) => ({
     buildNumber: String(BUILD),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // By default the user's data would be missing from a phone restored from a backup.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
   },
   android: {
     package: APP_ID,
@@ -41,8 +43,10 @@ exports.sharedAppConfig = (assets) => ({
   web: { output: 'single', lang: 'en', favicon: `${assets}/favicon.png` },
   plugins: [
     ['expo-router', { sitemap: false }],
-    ['expo-secure-store', { faceIDPermission: false }],
-    'expo-localization',
+    // Its backup rules would leave out the user's data too. It discards a restored token itself.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    // The app is in English. Mirrored, a curve would have its dates at the wrong ends.
+    ['expo-localization', { supportsRTL: false }],
     'expo-web-browser',
     '@react-native-community/datetimepicker',
     [

@@ -1,5 +1,3 @@
-import Constants from 'expo-constants';
-import { Platform } from 'react-native';
 import { apiUrl } from '@/lib/api-url';
 import { createHttpBackend } from '@/services/backend/http-backend';
 import { createRuntime } from '@/services/runtime';
@@ -7,9 +5,11 @@ import { device } from '@/services/storage/device';
 import { adPlaceholder } from './ad-placeholder';
 import { createAlertChannel } from './alerts/channel';
 
-/** The machine that served this bundle, which also runs the dev API. */
-const devServerHost =
-  Platform.OS === 'web' ? location.hostname : Constants.expoConfig?.hostUri?.replace(/:\d+$/, '');
+/**
+ * The machine that served this bundle, which also runs the dev API. Expo gives a phone a `location`
+ * only while it is served. The config's `hostUri` is set only under Expo Go and expo-dev-client.
+ */
+const devServerHost = globalThis.location?.hostname;
 
 export const runtime = createRuntime({
   backend: createHttpBackend(apiUrl(devServerHost)),
