@@ -7,7 +7,7 @@ import { useUserData } from './use-user-data';
 
 export const useGames = (): Cached<Game[]> => useCached(useRuntime().queries.games());
 
-export interface CurrentGame extends Cached<Game> {
+interface CurrentGame extends Cached<Game> {
   /** Null until the user has chosen one. */
   gameId: string | null;
   choose(gameId: string): Promise<boolean>;

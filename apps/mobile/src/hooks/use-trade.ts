@@ -1,7 +1,6 @@
-import type { TradeLine } from '@evenhand/contracts';
+import { onceFor, type TradeLine } from '@evenhand/contracts';
 import { useMemo } from 'react';
-import { createStore, useStore, type StoreApi } from 'zustand';
-import type { Runtime } from '@/services/runtime';
+import { createStore, useStore } from 'zustand';
 import { useRuntime } from './use-runtime';
 
 type Lines = readonly TradeLine[];
@@ -9,13 +8,7 @@ type Lines = readonly TradeLine[];
 const NO_LINES: Lines = [];
 
 /** Each game's trade is kept in memory only, for as long as the app runs. */
-const stores = new WeakMap<Runtime, StoreApi<ReadonlyMap<string, Lines>>>();
-
-function storeOf(runtime: Runtime) {
-  const store = stores.get(runtime) ?? createStore<ReadonlyMap<string, Lines>>(() => new Map());
-  stores.set(runtime, store);
-  return store;
-}
+const storeOf = onceFor(() => createStore<ReadonlyMap<string, Lines>>(() => new Map()));
 
 export function useTrade(gameId: string) {
   const store = storeOf(useRuntime());

@@ -1,7 +1,7 @@
 import { numberFormat } from '@evenhand/contracts';
 import dayjs from 'dayjs';
 
-export interface Locale {
+interface Locale {
   languageTag: string;
   decimalSeparator: string | null;
   digitGroupingSeparator: string | null;

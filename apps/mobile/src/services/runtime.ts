@@ -12,7 +12,7 @@ import { sendCodeReport } from './outbox/code-reports';
 import { createOutbox } from './outbox/outbox';
 import { createUserStore, type UserStore } from './storage/store';
 
-export interface Ports {
+interface Ports {
   backend: Backend;
   device: Device;
   alertChannel?: AlertChannel;
@@ -26,20 +26,21 @@ export function createRuntime({ backend, device, alertChannel, adSlot }: Ports) 
   const shelves = createShelves(device, () => store.get().currentGameId);
   const store: UserStore = createUserStore(device, shelves.vacate);
   const clock = createClock(store);
-  const outbox = createOutbox(store);
   const account = createAccount({ backend, store, clock }, device);
   const queryClient = createQueryClient();
   const queries = createQueries(backend);
   const cache = createStoredCache(queryClient, shelves);
-  const parts = { backend, alertChannel, adSlot, store, clock, outbox, queryClient, queries };
+  const parts = { backend, alertChannel, adSlot, store, clock, queryClient, queries };
+  const outbox = createOutbox(store, (entry) =>
+    entry.kind === 'sync' ? account.deliver() : sendCodeReport(parts, entry),
+  );
 
   backend.onServerTime(clock.correct);
-  outbox.handle('code-report', (entry) => sendCodeReport(parts, entry));
-  outbox.handle('sync', account.deliver);
 
   return {
     ...parts,
     account,
+    outbox,
     newId: device.newId,
     ready: store.ready.then(cache.restore),
     /** A background task waits for this before it ends. */

@@ -137,3 +137,14 @@ test("the inventory's history is read in batches, and then only for items that a
   later(31 * MINUTE);
   expect(await batchesFor(itemIds)).toEqual([200, 200, 51]);
 });
+
+test('what was read while the clock was wound on is read again once it is put back', async () => {
+  const runtime = await openRuntime();
+  const { backend, queryClient, queries } = runtime;
+  const woundOn = later(DAY);
+  await read(runtime, 'codes', GAME.id);
+  woundOn.mockRestore();
+
+  backend.data.codes = [];
+  expect(await queryClient.fetchQuery(queries.codes(GAME.id))).toEqual([]);
+});

@@ -20,11 +20,9 @@ const add = (store, ...entries) =>
   store.update(({ outbox }) => ({ outbox: entries.reduce(enqueue, outbox) }));
 const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
-async function started(kind, send) {
+async function started(send) {
   const store = await openStore(createMemoryDevice());
-  const outbox = createOutbox(store);
-  outbox.handle(kind, send);
-  return { store, stop: outbox.start() };
+  return { store, stop: createOutbox(store, send).start() };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -35,7 +33,7 @@ test('entries go in order, and one that is refused for good does not block the r
     .fn()
     .mockRejectedValueOnce(new BackendError('timeout', 'Slow'))
     .mockRejectedValueOnce(new BackendError('refused', 'No such code'));
-  const { store } = await started('code-report', send);
+  const { store } = await started(send);
   await add(store, report('a'), report('b'), report('c'));
   await pass(MINUTE);
   expect(send.mock.calls.map(([entry]) => entry.codeId)).toEqual(['a', 'a', 'b', 'c']);
@@ -44,7 +42,7 @@ test('entries go in order, and one that is refused for good does not block the r
 
 test('it backs off, whatever else is saved meanwhile, and gives nothing up', async () => {
   const send = jest.fn().mockRejectedValue(new BackendError('server', 'Down'));
-  const { store, stop } = await started('code-report', send);
+  const { store, stop } = await started(send);
   await add(store, report('a'));
   await add(store, report('b'));
   await pass(31 * SECOND);
@@ -60,7 +58,7 @@ test('it waits as long as the server asks', async () => {
   const send = jest
     .fn()
     .mockRejectedValueOnce(new BackendError('server', 'Slow down', { retryAfterMs: MINUTE }));
-  await add((await started('code-report', send)).store, report('a'));
+  await add((await started(send)).store, report('a'));
   await pass(59 * SECOND);
   expect(send).toHaveBeenCalledTimes(1);
   await pass(2 * SECOND);
@@ -69,7 +67,7 @@ test('it waits as long as the server asks', async () => {
 
 test('syncs asked for during a sync make exactly one more', async () => {
   const send = jest.fn(() => new Promise((resolve) => setTimeout(resolve, SECOND)));
-  const { store } = await started('sync', send);
+  const { store } = await started(send);
   await add(store, sync());
   await pass();
   await add(store, sync(), sync(), sync());

@@ -193,3 +193,17 @@ test('with no channel, alerts are still listed, and the app says why they are si
   expect(screen.getByText('Giant Panda is up')).toBeOnTheScreen();
   expect(screen.getByText(/This build has no system notifications/)).toBeOnTheScreen();
 });
+
+test.each([
+  ['is told while the stock is there', 5, 1],
+  ['is not told once the stock has gone', 12, 0],
+])('a bell that fell due while the app was closed %s', async (_, minutes, told) => {
+  const { device, unmount } = await open('/shop', { alertChannel: undefined });
+  await toggleBell();
+  unmount();
+  await pass(minutes * MINUTE);
+
+  await open('/', { device, alertChannel: undefined });
+  await pass(SECOND);
+  expect(screen.queryAllByText(/^In stock: Amber Fox/)).toHaveLength(told);
+});

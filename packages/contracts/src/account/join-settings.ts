@@ -1,7 +1,5 @@
-import { DEFAULT_ALERT_SETTINGS, type AlertSettings } from '../alerts/schemas';
+import { DEFAULT_ALERT_SETTINGS, MAX_FOLLOWED_GAMES, type AlertSettings } from '../alerts/schemas';
 import { isSameVersion, mergeVersions, nextStamp } from './merge';
-
-const MAX_FOLLOWED = 200;
 
 /**
  * The first meeting of a phone's settings and an account's. Following a game on a new phone must
@@ -20,7 +18,7 @@ export function joinAlertSettings(
   const joined = {
     ...earlier,
     ...Object.fromEntries(choices),
-    followedGameIds: [...followed].slice(0, MAX_FOLLOWED),
+    followedGameIds: [...followed].slice(0, MAX_FOLLOWED_GAMES),
     updatedAt: held.updatedAt,
   };
   return isSameVersion(joined, held) ? held : { ...joined, updatedAt: nextStamp(held, now) };

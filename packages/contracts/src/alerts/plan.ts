@@ -25,6 +25,7 @@ export interface AlertFacts {
 /**
  * Decides what is sent and when. `due` is to be sent at once. The new ledger's unsent records
  * are all that should be scheduled: any other pending alert is cancelled, which frees its slot.
+ * `rung` are the bells whose time has come since the last plan, and whose stock is still there.
  */
 export function planAlerts(ledger: AlertLedger, facts: AlertFacts) {
   const { now, zone, settings } = facts;
@@ -43,7 +44,8 @@ export function planAlerts(ledger: AlertLedger, facts: AlertFacts) {
   }
 
   // Bells go first: the user asked for each of them by name.
-  for (const { alert, dueAt, until } of rings(ledger, facts)) {
+  const bells = rings(ledger, facts);
+  for (const { alert, dueAt, until } of bells) {
     const at = afterQuiet(Math.max(dueAt, now), settings, zone);
     if (at < until && !isSettled(alert)) book(alert, at);
   }
@@ -63,11 +65,18 @@ export function planAlerts(ledger: AlertLedger, facts: AlertFacts) {
     dropped: Object.fromEntries([...dropped].slice(-DROPPED_KEPT)),
     knownCodes,
   };
-  return { ledger: next, due };
+  const rung = bells.filter((bell) => hasJustRung(bell, ledger, now)).map(({ alert }) => alert);
+  return { ledger: next, due, rung };
 }
 
+const hasJustRung = ({ alert, until }: Ring, { records }: AlertLedger, now: number): boolean =>
+  now < until &&
+  records.some(
+    ({ id, sent, deliverAt }) => id === alert.id && !sent && Date.parse(deliverAt) <= now,
+  );
+
 /** How many alerts count against the cap on the local day that holds `at`. */
-export function sentOn(records: readonly AlertRecord[], at: number, zone: Zone): number {
+function sentOn(records: readonly AlertRecord[], at: number, zone: Zone): number {
   const day = localDay(at, zone);
   return records.filter((record) => localDay(Date.parse(record.deliverAt), zone) === day).length;
 }

@@ -3,6 +3,7 @@ import { Instant, ItemId, Slug, toInstant } from '../core';
 
 export const MAX_DAILY_CAP = 20;
 export const MAX_LEAD_MINUTES = 240;
+export const MAX_FOLLOWED_GAMES = 200;
 
 const LeadMinutes = z.number().int().min(1).max(MAX_LEAD_MINUTES);
 const ClockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Use HH:MM, as in 22:00');
@@ -29,7 +30,7 @@ export const AlertSettings = z.object({
   quietStart: ClockTime,
   quietEnd: ClockTime,
   bellLeadMinutes: LeadMinutes,
-  followedGameIds: z.array(Slug).max(200),
+  followedGameIds: z.array(Slug).max(MAX_FOLLOWED_GAMES),
   updatedAt: Instant,
 });
 export type AlertSettings = z.infer<typeof AlertSettings>;

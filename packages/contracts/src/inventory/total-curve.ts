@@ -1,6 +1,6 @@
 import { DAY, utcDate } from '../core';
 import { type BatchPoint, CURVE_DAYS, type DailyPoint, type HistoryBatch } from '../values';
-import { exactSum } from './exact-sum';
+import { createTally } from './tally';
 import type { Holding } from './holdings';
 
 export interface TotalCurve {
@@ -53,7 +53,7 @@ function chooseSeries(all: Series[]) {
 }
 
 function sumDay(counted: readonly Series[], day: number) {
-  const [agreed, lows, highs] = [exactSum(), exactSum(), exactSum()];
+  const [agreed, lows, highs] = [createTally(), createTally(), createTally()];
   for (const { points, quantity } of counted) {
     const point = points[day];
     if (typeof point === 'number') agreed.add(point, quantity);

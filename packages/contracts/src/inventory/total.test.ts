@@ -2,7 +2,7 @@ import Big from 'big.js';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { catalogueOf, hoursAgo, idOf, NOW } from '../../test/catalogue';
-import { exactSum } from './exact-sum';
+import { createTally } from './tally';
 import { totalOf } from './total';
 import { totalCurve } from './total-curve';
 
@@ -73,7 +73,7 @@ describe('the total', () => {
     );
     fc.assert(
       fc.property(fc.array(fc.tuple(price, fc.integer({ min: 1, max: 9999 }))), (terms) => {
-        const sum = exactSum();
+        const sum = createTally();
         for (const term of terms) sum.add(...term);
         const slow = terms.reduce((all, [p, n]) => all.plus(new Big(p).times(n)), new Big(0));
         expect(sum.total().eq(slow)).toBe(true);

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { ageOf, type ItemValue } from '../values';
-import { exactSum } from './exact-sum';
+import { createTally } from './tally';
 import type { Holding } from './holdings';
 
 export interface PricedHolding extends Holding {
@@ -30,7 +30,12 @@ export function worthOf({ value, quantity }: PricedHolding): Worth | null {
 }
 
 export function totalOf(holdings: readonly PricedHolding[], now: number): InventoryTotal {
-  const [low, high, moved, yesterday] = [exactSum(), exactSum(), exactSum(), exactSum()];
+  const [low, high, moved, yesterday] = [
+    createTally(),
+    createTally(),
+    createTally(),
+    createTally(),
+  ];
   const rows = { priced: 0, unpriced: 0, withoutConsensus: 0, old: 0 };
   let compared = 0;
 

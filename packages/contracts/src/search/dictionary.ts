@@ -1,6 +1,5 @@
 import type { Catalogue } from '../catalogue';
-import { foldName } from '../core';
-import { onceFor } from './once-for';
+import { foldName, onceFor } from '../core';
 import { spellingsOf } from './spellings';
 import { nearlyEquals, SHORTEST_TYPO } from './typos';
 

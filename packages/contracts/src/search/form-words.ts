@@ -7,8 +7,8 @@ import {
   type FormAxis,
   type FormOption,
   type Item,
+  onceFor,
 } from '../core';
-import { onceFor } from './once-for';
 
 /** One way to take some words: a name, and the form written before or after it. */
 export interface Reading {

@@ -1,6 +1,5 @@
 import type { Catalogue } from '../catalogue';
-import { foldWords } from '../core';
-import { onceFor } from './once-for';
+import { foldWords, onceFor } from '../core';
 
 export interface Owner {
   /** The family's position in the catalogue. */

@@ -1,5 +1,5 @@
 import type { Catalogue } from '../catalogue';
-import { onceFor } from '../search/once-for';
+import { onceFor } from '../core';
 import { qualifiedName } from '../search/resolve';
 import { readMention, type Mention } from './mentions';
 import { MARK, tokenize, type Role, type Token } from './tokens';

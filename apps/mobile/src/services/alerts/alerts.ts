@@ -1,4 +1,4 @@
-import { type Alert, type AlertFacts, planAlerts } from '@evenhand/contracts';
+import { type Alert, type AlertFacts, onceFor, planAlerts } from '@evenhand/contracts';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { oneAtATime } from '@/lib/one-at-a-time';
 import { createSignal } from '@/lib/signal';
@@ -17,17 +17,17 @@ function createAlerts(runtime: Runtime) {
   /** The ledger is written before anything is sent, so that no crash can send an alert twice. */
   async function plan(codes: AlertFacts['codes']): Promise<void> {
     await permission.recheck();
-    let change: PlanChange = { before: [], after: [], due: [] };
+    let change: PlanChange = { before: [], after: [], due: [], rung: [] };
     await store.update((data) => {
-      const { ledger, due } = planAlerts(data.alertLedger, {
+      const { ledger, ...news } = planAlerts(data.alertLedger, {
         ...gatherFacts(runtime, data),
         codes,
       });
-      change = { before: data.alertLedger.records, after: ledger.records, due };
+      change = { before: data.alertLedger.records, after: ledger.records, ...news };
       return { alertLedger: replaceEqualDeep(data.alertLedger, ledger) };
     });
     const allowed = permission.get() === 'granted';
-    if (!allowed) justSent(change).forEach(unannounced.emit);
+    if (!allowed) [...change.rung, ...change.due].forEach(unannounced.emit);
     await deliver?.(change, allowed);
   }
 
@@ -45,14 +45,5 @@ function createAlerts(runtime: Runtime) {
   };
 }
 
-const justSent = ({ before, after }: PlanChange): Alert[] =>
-  after.filter(({ id, sent }) => sent && !before.some((old) => old.id === id && old.sent));
-
-const created = new WeakMap<Runtime, ReturnType<typeof createAlerts>>();
-
 /** The screens and the background task share one, so that they take turns. */
-export function alertsOf(runtime: Runtime) {
-  const alerts = created.get(runtime) ?? createAlerts(runtime);
-  created.set(runtime, alerts);
-  return alerts;
-}
+export const alertsOf = onceFor(createAlerts);

@@ -6,6 +6,7 @@ export interface PlanChange {
   before: readonly AlertRecord[];
   after: readonly AlertRecord[];
   due: readonly Alert[];
+  rung: readonly Alert[];
 }
 
 /** Makes the channel's schedule match a plan, telling it only of what differs. */

@@ -1,7 +1,14 @@
-import { type AlertFacts, allShops, holdingsOf, MINUTE, type PriceMove } from '@evenhand/contracts';
+import {
+  type AlertFacts,
+  allShops,
+  holdingsOf,
+  MINUTE,
+  type PriceMove,
+  qualifiedName,
+} from '@evenhand/contracts';
 import { deviceFormat } from '@/lib/device-format';
 import { belledItemId } from '../bells/bells';
-import { catalogueOf } from '../cache/queries';
+import { cachedCatalogue } from '../cache/queries';
 import type { Runtime } from '../runtime';
 import type { UserData } from '../storage/schema';
 
@@ -59,11 +66,6 @@ export function gatherFacts(runtime: Runtime, data: UserData): Omit<AlertFacts, 
   };
 }
 
-function cachedCatalogue({ queryClient, queries }: Runtime, gameId: string) {
-  const stored = queryClient.getQueryData(queries.catalogue(gameId).queryKey);
-  return stored && catalogueOf(stored);
-}
-
 function movesIn(runtime: Runtime, data: UserData, gameId: string, now: number): PriceMove[] {
   const catalogue = cachedCatalogue(runtime, gameId);
   if (!catalogue) return [];
@@ -71,6 +73,6 @@ function movesIn(runtime: Runtime, data: UserData, gameId: string, now: number):
   return holdingsOf(held, catalogue).flatMap(({ itemId, item }) => {
     const { changeTodayPct: pct, yesterdayValue } = catalogue.value(itemId, now);
     if (!item || !pct || yesterdayValue === null) return [];
-    return { itemId, name: item.name, pct, from: yesterdayValue };
+    return { itemId, name: qualifiedName(item), pct, from: yesterdayValue };
   });
 }

@@ -2,7 +2,7 @@ import { createSignal } from '@/lib/signal';
 import type { AlertChannel, AlertPermission } from '@/ports/alert-channel';
 
 /** `unavailable`: this build was handed no channel. `unknown`: not read yet. */
-export type PermissionState = AlertPermission | 'unavailable' | 'unknown';
+type PermissionState = AlertPermission | 'unavailable' | 'unknown';
 
 export function trackPermission(channel: AlertChannel | undefined) {
   const changed = createSignal();

@@ -4,12 +4,19 @@ import {
   decodeCatalogue,
   HOUR,
   MINUTE,
+  onceFor,
   splitItemId,
 } from '@evenhand/contracts';
 import { QueryClient, type QueryKey, queryOptions } from '@tanstack/react-query';
 import type { Backend, Tagged } from '@/ports/backend';
 
 const FRESH_FOR_MS = 5 * MINUTE;
+
+/** Players wind their clocks on and back. What was read meanwhile must not stay fresh for days. */
+const freshFor =
+  (ms: number) =>
+  ({ state }: { state: { dataUpdatedAt: number } }): number =>
+    state.dataUpdatedAt > Date.now() ? -Infinity : ms;
 
 export const createQueryClient = () =>
   new QueryClient({
@@ -21,18 +28,18 @@ export const createQueryClient = () =>
         networkMode: 'always',
         retry: false,
         refetchOnReconnect: 'always',
-        staleTime: FRESH_FOR_MS,
+        staleTime: freshFor(FRESH_FOR_MS),
       },
     },
   });
 
-export type Queries = ReturnType<typeof createQueries>;
+type Queries = ReturnType<typeof createQueries>;
 
 /** Every key is the kind of data, then its game, so that the cache can be evicted by game. */
 export function createQueries(backend: Backend) {
   const itemKey = (kind: string, itemId: string) => [kind, splitItemId(itemId).gameId, itemId];
-  const read = <T>(queryKey: QueryKey, queryFn: () => Promise<T>, staleTime = FRESH_FOR_MS) =>
-    queryOptions({ queryKey, queryFn, staleTime });
+  const read = <T>(queryKey: QueryKey, queryFn: () => Promise<T>, freshMs = FRESH_FOR_MS) =>
+    queryOptions({ queryKey, queryFn, staleTime: freshFor(freshMs) });
 
   return {
     games: () => read(['games'], () => backend.games()),
@@ -51,11 +58,18 @@ export function createQueries(backend: Backend) {
   };
 }
 
-const decoded = new WeakMap<CatalogueWire, Catalogue>();
+const decodeOnce = onceFor(decodeCatalogue);
 
 /** The same reply always gives the same object, so whatever is built on it can be memoised. */
-export function catalogueOf({ wire }: Tagged<CatalogueWire>): Catalogue {
-  const catalogue = decoded.get(wire) ?? decodeCatalogue(wire);
-  decoded.set(wire, catalogue);
-  return catalogue;
+export const catalogueOf = ({ wire }: Tagged<CatalogueWire>): Catalogue => decodeOnce(wire);
+
+export interface CacheParts {
+  queryClient: QueryClient;
+  queries: Queries;
+}
+
+/** A game's catalogue if the device has one, however old. It never asks the server. */
+export function cachedCatalogue({ queryClient, queries }: CacheParts, gameId: string) {
+  const reply = queryClient.getQueryData(queries.catalogue(gameId).queryKey);
+  return reply && catalogueOf(reply);
 }

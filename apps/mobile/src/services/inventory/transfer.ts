@@ -11,23 +11,20 @@ import {
   writeInventoryCsv,
 } from '@evenhand/contracts';
 import dayjs from 'dayjs';
-import { catalogueOf } from '../cache/queries';
+import { cachedCatalogue } from '../cache/queries';
 import type { Runtime } from '../runtime';
 import { inventoryActions } from './actions';
 import type { PickedFile, TextFile } from './files.types';
 
 /** Moves the inventories of all games to and from a file. */
 export function inventoryTransfer(runtime: Runtime) {
-  const { store, clock, queryClient, queries } = runtime;
+  const { store, clock } = runtime;
 
   /** A file asks once a row, so each game is looked up in the cache only once. */
   function finder(): FindCatalogue {
     const found = new Map<string, Catalogue | undefined>();
     return (gameId) => {
-      if (!found.has(gameId)) {
-        const reply = queryClient.getQueryData(queries.catalogue(gameId).queryKey);
-        found.set(gameId, reply && catalogueOf(reply));
-      }
+      if (!found.has(gameId)) found.set(gameId, cachedCatalogue(runtime, gameId));
       return found.get(gameId);
     };
   }

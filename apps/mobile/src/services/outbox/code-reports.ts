@@ -1,14 +1,11 @@
-import type { QueryClient } from '@tanstack/react-query';
 import { type Backend, isFinal } from '@/ports/backend';
-import type { Queries } from '../cache/queries';
+import type { CacheParts } from '../cache/queries';
 import type { UserStore } from '../storage/store';
 import type { EntryOf } from './entries';
 
-interface Parts {
+interface Parts extends CacheParts {
   backend: Backend;
   store: UserStore;
-  queryClient: QueryClient;
-  queries: Queries;
 }
 
 export async function sendCodeReport(

@@ -3,33 +3,26 @@ import { backOff } from '@/lib/back-off';
 import { oneAtATime } from '@/lib/one-at-a-time';
 import { BackendError, isFinal } from '@/ports/backend';
 import type { UserStore } from '../storage/store';
-import type { EntryOf, OutboxEntry } from './entries';
+import type { OutboxEntry } from './entries';
 
 const FIRST_WAIT_MS = 2 * SECOND;
 const LONGEST_WAIT_MS = 5 * MINUTE;
 
-type Kind = OutboxEntry['kind'];
-type Handlers = { [K in Kind]?: (entry: EntryOf<K>) => Promise<void> };
-
-export type Outbox = ReturnType<typeof createOutbox>;
-
 /**
- * Sends the stored entries in order, and removes each only after its handler has finished. A
- * kill in between sends it again, so handlers must be idempotent.
+ * Sends the stored entries in order, and removes each only after `send` has finished. A
+ * kill in between sends it again, so `send` must be idempotent.
  */
-export function createOutbox(store: UserStore) {
-  const handlers: Handlers = {};
+export function createOutbox(store: UserStore, send: (entry: OutboxEntry) => Promise<void>) {
   const inTurn = oneAtATime();
   let started = false;
   let failures = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
-  const next = () => store.get().outbox.find((entry) => handlers[entry.kind]);
-  const send = <K extends Kind>(kind: K, entry: EntryOf<K>) => handlers[kind]?.(entry);
+  const next = () => store.get().outbox[0];
 
   async function deliver(entry: OutboxEntry) {
     try {
-      await send(entry.kind, entry);
+      await send(entry);
     } catch (error) {
       if (!isFinal(error)) throw error;
     }
@@ -62,10 +55,6 @@ export function createOutbox(store: UserStore) {
   return {
     /** Sends now, even during a back-off. Resolves when all is sent or something has failed. */
     flush,
-    /** Entries of a kind wait until it has a handler. Set them before `start`. */
-    handle<K extends Kind>(kind: K, handler: Handlers[K]): void {
-      handlers[kind] = handler;
-    },
     /** Sends entries as they are saved, and retries. Returns the way to stop. */
     start(): () => void {
       started = true;

@@ -1,6 +1,6 @@
 /** Stored fields by name, as JSON. `inventory` is a list of rows. Any of them may be missing. */
 export type StoredFields = Record<string, unknown>;
-export type Migration = (stored: StoredFields) => StoredFields;
+type Migration = (stored: StoredFields) => StoredFields;
 
 /**
  * The first takes format 1 to format 2, and so on. Add one with every change to the stored

@@ -11,7 +11,7 @@ import { FIELD_NAMES, Fields, type UserData } from './schema';
 
 /** A page that is already stored, or the text of one that is not. */
 type PlannedPage = { page: string } | { text: string };
-export type Plan = [field: string, pages: PlannedPage[]][];
+type Plan = [field: string, pages: PlannedPage[]][];
 
 const InventoryRows = z.array(InventoryRow);
 

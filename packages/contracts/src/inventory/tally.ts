@@ -7,7 +7,7 @@ const MOST_DIGITS = 1e15;
  * Adds up prices times quantities without rounding. A month of a large inventory is 60,000 terms,
  * so those that are a safe whole number of ten-thousandths stay doubles, and big.js takes the rest.
  */
-export function exactSum() {
+export function createTally() {
   let parts = 0;
   const others = new Map<number, number>();
   return {
