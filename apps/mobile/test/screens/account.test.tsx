@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { inventoryActions } from '@/services/inventory/actions';
 import { createStandInBackend, ITEMS } from '../stand-in';
 import { REDIRECT_URI } from '../stand-in/account';
+import { press } from '../support/press';
 import { renderApp } from '../support/render-app';
 
 jest.mock('expo-web-browser', () => ({
@@ -27,11 +28,6 @@ const button = (name) => screen.findByRole('button', { name, disabled: false });
 const shows = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 const asked = (call = -1) =>
   Object.fromEntries(new URL(openAuthSessionAsync.mock.calls.at(call)[0]).searchParams);
-
-async function press(name) {
-  const target = await button(name);
-  await act(async () => fireEvent.press(target));
-}
 
 const browserReturns = (params) =>
   openAuthSessionAsync.mockImplementation(async () => ({

@@ -1,17 +1,14 @@
 import { DAY, toInstant } from '@evenhand/contracts';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { CODE, createStandInBackend, OTHER_GAME } from '../stand-in';
+import { press } from '../support/press';
 import { renderApp } from '../support/render-app';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 const QUESTION = 'Did it work?';
 
-async function press(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 const copy = () => press(`Copy ${CODE.code}`);
 
 test('cards give the code, its reward, dates and counts, newest first and the expired last', async () => {

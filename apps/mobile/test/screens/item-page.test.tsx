@@ -120,7 +120,7 @@ test("choosing a form shows that form's own price", async () => {
 
 test('the curve breaks at day 12, and a finger or a screen reader steps through it', async () => {
   await openItem(ITEMS.panda);
-  const curve = await screen.findByRole('slider', {
+  const curve = await screen.findByRole('adjustable', {
     name: /From 160 .* to 200 .*1 day not measured/,
   });
   expect(screen.getAllByTestId('curve-line')).toHaveLength(2);

@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { inventoryActions } from '@/services/inventory/actions';
 import { ITEMS } from '../stand-in';
 import { choose, itemRow, rowNames, searchFor } from '../support/item-finder';
+import { press } from '../support/press';
 import { renderApp } from '../support/render-app';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const pick = (name) => act(async () => fireEvent.press(itemRow(name)));
 
 test('adds several items without leaving, each in a form that has a price', async () => {

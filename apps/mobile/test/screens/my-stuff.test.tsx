@@ -1,10 +1,12 @@
 import { HOUR } from '@evenhand/contracts';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { entry, failWrites, openStore } from '../data/support';
 import { createMemoryDevice, createStandInBackend, ITEMS } from '../stand-in';
+import { press } from '../support/press';
 import { renderApp } from '../support/render-app';
 
 const mockFiles = new Map();
@@ -25,8 +27,6 @@ jest.mock('expo-file-system', () => ({
 }));
 
 const openWith = (...inventory) => renderApp('/stuff', { saved: { inventory } });
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const see = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 const seeTotal = (total) =>
   waitFor(() => expect(screen.getByTestId('stuff-total')).toHaveTextContent(total));
@@ -51,7 +51,9 @@ test('acceptance 11: two owned items give a total of 130 and the change since ye
   await seeTotal('130');
   await see('+5 (+4.0%) since yesterday');
   await press('Last 30 days');
-  expect(await screen.findByRole('slider', { name: /Your total over 30 days/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('adjustable', { name: /Your total over 30 days/ }),
+  ).toBeOnTheScreen();
   expect((await openStore(device)).get().inventory).toMatchObject([
     { itemId: ITEMS.hare, quantity: 2 },
     { itemId: ITEMS.frog, quantity: 1 },
@@ -78,7 +80,9 @@ test('a row is edited by a tap, and deleted by a swipe or a button, with undo', 
   await openWith(entry(ITEMS.hare, 2), entry(ITEMS.frog));
   await press(/^Field Hare/);
   fireEvent.changeText(screen.getByLabelText('Quantity'), '123456');
+  await press('Done');
   await seeTotal('499,980');
+  await press(/^Field Hare/);
   await press('Delete');
   await seeTotal('30');
   await press('Undo');
@@ -91,6 +95,17 @@ test('a row is edited by a tap, and deleted by a swipe or a button, with undo', 
   await seeTotal('499,950');
   await see('Pond Frog removed from Owned');
 });
+
+test.each([['Add items'], [/^Field Hare/]])(
+  'the sheet of %s does not stay over the screen that an alert opens',
+  async (opener) => {
+    await openWith(entry(ITEMS.hare));
+    await press(opener);
+    await act(async () => router.push(`/item/${ITEMS.panda}`));
+    expect(await screen.findByRole('heading', { name: 'Giant Panda' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+  },
+);
 
 test('a wanted item moves to Owned', async () => {
   await openWith(entry(ITEMS.panda, 2, 'wanted'), entry(ITEMS.panda));

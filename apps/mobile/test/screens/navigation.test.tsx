@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createStandInBackend, OTHER_GAME } from '../stand-in';
+import { press } from '../support/press';
 import { renderApp } from '../support/render-app';
 
 const FIRST_LAUNCH = { currentGameId: null };
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('a first launch asks for a game, goes on to Trade, and remembers it', async () => {
   const { device, unmount } = await renderApp('/', { saved: FIRST_LAUNCH });

@@ -3,14 +3,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { createStandInBackend, GAME, ITEMS, OTHER_GAME } from '../stand-in';
+import { press } from '../support/press';
 import { renderApp } from '../support/render-app';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => {}) }));
-
-async function press(role, name) {
-  const target = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(target));
-}
 
 async function pickTime(label, hours, minutes) {
   const field = await screen.findByLabelText(label);
@@ -23,12 +19,12 @@ async function pickTime(label, hours, minutes) {
 
 test('each setting is saved, and is still there after a restart', async () => {
   const { device, unmount } = await renderApp('/settings');
-  await press('switch', /^Price moves/);
-  await press('switch', OTHER_GAME.name);
-  await press('button', 'Increase Daily cap');
+  await press(/^Price moves/, 'switch');
+  await press(OTHER_GAME.name, 'switch');
+  await press('Increase Daily cap');
   expect(await pickTime(/^Quiet hours start/, 21, 30)).toBe(22);
   expect(await pickTime(/^Quiet hours end/, 7, 5)).toBe(8);
-  await press('radio', 'Light');
+  await press('Light', 'radio');
 
   unmount();
   const { runtime } = await renderApp('/settings', { device });
@@ -56,7 +52,7 @@ test('a new bell lead applies to the bells already set, as an edit that will syn
   });
   const bells = [bell(ITEMS.fox, false), bell(ITEMS.owl, true)];
   const { runtime } = await renderApp('/settings', { saved: { bells } });
-  await press('button', 'Decrease Bell lead');
+  await press('Decrease Bell lead');
   const [set, removed] = runtime.store.get().bells;
   expect([set.leadMinutes, set.updatedAt > then, removed]).toEqual([9, true, bells[1]]);
 });
@@ -70,11 +66,11 @@ test('turning a toggle on asks for permission, and a refusal is explained', asyn
     onReceive: () => () => {},
   };
   await renderApp('/settings', { alertChannel });
-  await press('switch', /^Send alerts/);
+  await press(/^Send alerts/, 'switch');
   expect(screen.getByRole('switch', { name: /^New codes/ })).toBeDisabled();
   expect(alertChannel.register).not.toHaveBeenCalled();
 
-  await press('switch', /^Send alerts/);
+  await press(/^Send alerts/, 'switch');
   expect(await screen.findByText('Notifications off in system settings')).toBeOnTheScreen();
   expect(screen.getByText(/no push service.*hours late or not at all/)).toBeOnTheScreen();
 });
@@ -93,13 +89,13 @@ test('About credits the lists, and opens only web addresses', async () => {
     { id: 'odd', name: 'Odd List', kind: 'values', note: null, homepage: 'javascript:alert(1)' },
   ];
   await renderApp('/settings', { backend });
-  await press('button', /^About/);
+  await press(/^About/);
   expect(await screen.findByText(/^Evenhand is unofficial/)).toBeOnTheScreen();
   expect(await screen.findByText('Codes · CC BY-SA')).toBeOnTheScreen();
 
-  await press('link', /^Pet Wiki/);
+  await press(/^Pet Wiki/, 'link');
   fireEvent.press(screen.getByText('Odd List'));
-  await press('link', 'Privacy policy');
+  await press('Privacy policy', 'link');
   expect(openBrowserAsync.mock.calls.flat()).toEqual([
     'https://wiki.invalid',
     'https://api.invalid/privacy',

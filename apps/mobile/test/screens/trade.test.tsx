@@ -4,6 +4,8 @@ import { router } from 'expo-router';
 import { Share, Text } from 'react-native';
 import { inventoryActions } from '@/services/inventory/actions';
 import { createStandInBackend, GAME, ITEMS } from '../stand-in';
+import { searchFor } from '../support/item-finder';
+import { press } from '../support/press';
 import { renderApp } from '../support/render-app';
 
 // Jest has no app manifest, which is where links get their scheme.
@@ -13,7 +15,6 @@ jest.mock('expo-constants', () => ({
   default: { executionEnvironment: 'bare', expoConfig: { scheme: 'evenhand' } },
 }));
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const verdict = () => screen.getByTestId('verdict');
 
 async function openLink(query) {
@@ -43,7 +44,7 @@ test('items picked for both sides get a verdict, which Clear takes away and Undo
     ['You get', 'Sun Lion'],
   ]) {
     await press(`Add to ${side}`);
-    fireEvent.changeText(screen.getByLabelText('Search items'), name);
+    await searchFor(name);
     await press(new RegExp(name));
     await press('Done');
   }

@@ -47,3 +47,6 @@ jest.mock('uniwind', () => ({
   ...jest.requireActual('uniwind'),
   useCSSVariable: (names) => names.map(() => '#808080'),
 }));
+
+// The library's own clean-up waits a turn first, in which a screen's timers fire outside `act`.
+afterEach(require('@testing-library/react-native/pure').cleanupAsync);

@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { act, cleanup, configure, render } from '@testing-library/react-native';
+import { act, configure, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { Dimensions } from 'react-native';
 import { toast } from 'sonner-native';
@@ -24,7 +24,6 @@ const runtimes = [];
 configure({ asyncUtilTimeout: 10_000 });
 beforeEach(() => Dimensions.set({ window: PHONE, screen: PHONE }));
 afterEach(() => {
-  cleanup();
   toast.dismiss();
   runtimes.splice(0).forEach((runtime) => runtime.queryClient.cancelQueries());
 });

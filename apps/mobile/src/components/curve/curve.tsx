@@ -45,7 +45,8 @@ export function Curve({ points, label, height = 160 }: CurveProps) {
         <View className="flex-1 gap-1">
           <View
             accessible
-            role="slider"
+            // iOS does not know role="slider", and VoiceOver could not step through the days.
+            accessibilityRole="adjustable"
             tabIndex={0}
             aria-label={`${label}. ${describeCurve(points, format)}`}
             aria-valuemin={1}

@@ -1,7 +1,7 @@
 import type { Catalogue, Item } from '@evenhand/contracts';
 import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useRef } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { TabList } from '@/components/shell/tab-screen';
 import { SheetList } from '@/components/ui/sheet';
 import { ItemRow } from './item-row';
@@ -75,8 +75,6 @@ export const ItemList = memo(function ItemList(props: ItemListProps) {
         data={rows}
         renderItem={({ item, index }) => draw(item, index)}
         drawDistance={searching ? DRAW_DISTANCE_SEARCHING : undefined}
-        // A browser counts scrolling by arrow key as a drag.
-        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         ListEmptyComponent={<NoItems query={query.trim()} shelf={shelf} />}
       />
     </>

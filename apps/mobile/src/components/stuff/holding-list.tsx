@@ -2,13 +2,15 @@ import type { Catalogue, EntryKind, Holding, PricedHolding } from '@evenhand/con
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { FormScrollView } from '@/components/shell/form-scroll-view';
 import { TabList, TabScroll } from '@/components/shell/tab-screen';
 import { EmptyState } from '@/components/ui/empty-state';
 import { usePricedHoldings } from '@/hooks/use-holdings';
 import { useNow } from '@/hooks/use-now';
+import { useOpenSheet } from '@/hooks/use-open-sheet';
+import { useTrailing } from '@/hooks/use-trailing';
 import { useWide } from '@/hooks/use-wide';
 import { filterHoldings, type HoldingOrder, sortHoldings } from '@/lib/holding-order';
-import { useTrailing } from '@/hooks/use-trailing';
 import { EditSheet } from './edit-sheet';
 import { HoldingRow } from './holding-row';
 import { ListTools } from './list-tools';
@@ -33,7 +35,7 @@ export function HoldingList({ catalogue, kind, holdings }: HoldingListProps) {
   const edits = useStuffEdits(catalogue, kind);
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState<HoldingOrder>('value');
-  const [editingId, setEditingId] = useState<string | null>(null);
+  const [editingId, setEditingId] = useOpenSheet<string>();
 
   const priced = usePricedHoldings(catalogue, holdings, now);
   const sorted = useMemo(() => sortHoldings(priced, order), [priced, order]);
@@ -65,6 +67,7 @@ export function HoldingList({ catalogue, kind, holdings }: HoldingListProps) {
           data={shown}
           keyExtractor={keyOf}
           renderItem={renderRow}
+          renderScrollComponent={FormScrollView}
           ListHeaderComponent={
             <>
               {!wide && total}

@@ -12,6 +12,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Segmented } from '@/components/ui/segmented';
 import { useFormat } from '@/hooks/use-format';
 import { useHoldings } from '@/hooks/use-holdings';
+import { useOpenSheet } from '@/hooks/use-open-sheet';
 import { AddSheet } from './add-sheet';
 import { HoldingList } from './holding-list';
 import { KIND_NAMES } from './wording';
@@ -20,7 +21,7 @@ import { TransferSheet } from './transfer-sheet';
 export function MyStuff({ catalogue }: { catalogue: Catalogue }) {
   const format = useFormat();
   const [kind, setKind] = useState<EntryKind>('owned');
-  const [sheet, setSheet] = useState<'add' | 'transfer' | null>(null);
+  const [sheet, setSheet] = useOpenSheet<'add' | 'transfer'>();
   const lists = {
     owned: useHoldings(catalogue, 'owned'),
     wanted: useHoldings(catalogue, 'wanted'),

@@ -1,11 +1,10 @@
 import { TRADE_SIDES, type Catalogue, type Item, type TradeText } from '@evenhand/contracts';
+import { SIDE_NAMES } from '@/components/trade/words';
 import { Note } from '@/components/ui/note';
 import { SectionLabel } from '@/components/ui/section-label';
 import { SheetList } from '@/components/ui/sheet';
 import { ChoiceRow, MatchedRow, UnreadRow } from './part-rows';
 import { TradeTextTips } from './trade-text-tips';
-
-const TITLES = { give: 'You give', get: 'You get' };
 
 interface TradePreviewProps {
   catalogue: Catalogue;
@@ -22,7 +21,7 @@ export function TradePreview({ catalogue, read, answered, onAnswer }: TradePrevi
       (part.kind === 'unread' ? null : part.side) === side ? at : [],
     );
   const group = (title: string, places: number[]) => (places.length > 0 ? [title, ...places] : []);
-  const sides = TRADE_SIDES.map((side) => group(TITLES[side], placesUnder(side)));
+  const sides = TRADE_SIDES.map((side) => group(SIDE_NAMES[side], placesUnder(side)));
   const oneSided = sides.filter((rows) => rows.length > 0).length === 1;
 
   function partRow(at: number) {

@@ -1,8 +1,9 @@
 import { judgeTrade, TRADE_SIDES, type Catalogue } from '@evenhand/contracts';
 import { useIsFocused } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useNow } from '@/hooks/use-now';
+import { useOpenSheet } from '@/hooks/use-open-sheet';
 import { useSlashKey } from '@/hooks/use-slash-key';
 import { useTrade } from '@/hooks/use-trade';
 import { ListVerdicts } from './list-verdicts';
@@ -18,10 +19,8 @@ export function TradeBoard({ catalogue }: { catalogue: Catalogue }) {
   const now = useNow();
   const { lines } = useTrade(catalogue.game.id);
   const judgement = useMemo(() => judgeTrade(lines, catalogue, now), [lines, catalogue, now]);
-  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const [sheet, setSheet] = useOpenSheet<OpenSheet>();
   const focused = useIsFocused();
-  // A link or an alert can lead away from under an open sheet.
-  if (sheet && !focused) setSheet(null);
   const prices = { catalogue, now };
 
   const nextSide = lines.some((line) => line.side === 'give') ? 'get' : 'give';

@@ -1,11 +1,11 @@
 import { ageOf, verdictText, type Judgement } from '@evenhand/contracts';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
-import { useEffect } from 'react';
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { Wash } from '@/components/ui/wash';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useFormat } from '@/hooks/use-format';
 import { cn } from '@/lib/cn';
 import { MarginBar } from './margin-bar';
@@ -26,18 +26,13 @@ export function VerdictCard({ judgement, catalogue, now }: VerdictCardProps) {
   const { width, height } = useWindowDimensions();
   const format = useFormat();
   const short = height < SHORT_SCREEN;
-  const spoken = judgement && verdictText(judgement, format);
-
-  // Browsers speak a status as it changes. Phones have to be told.
-  useEffect(() => {
-    if (spoken) AccessibilityInfo.announceForAccessibility(spoken);
-  }, [spoken]);
+  useAnnouncement(judgement && verdictText(judgement, format));
 
   const frame = cn('justify-between', short ? 'min-h-32 gap-1 py-2.5' : 'min-h-48 gap-2');
   if (!judgement) {
     return (
       <Card accessible role="status" testID="verdict" className={frame}>
-        <View className="grow justify-center gap-1">
+        <View className="my-auto gap-1">
           <Text variant="title">Is it a fair trade?</Text>
           <Text variant="small" tone="muted">
             Add what you give and what you get.
@@ -60,6 +55,8 @@ export function VerdictCard({ judgement, catalogue, now }: VerdictCardProps) {
           variant="reading"
           tone={VERDICT_TONES[verdict]}
           allowFontScaling={false}
+          // iOS takes a tight line's height off its top, which would clip the letters.
+          className="ios:-mb-2 ios:pt-2"
           style={{ fontSize, lineHeight }}
         >
           {verdict}

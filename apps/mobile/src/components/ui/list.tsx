@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Ref } from 'react';
+import { Platform } from 'react-native';
 
 export type ListProps<T> = FlashListProps<T> & { ref?: Ref<FlashListRef<T>> };
 
@@ -10,6 +11,8 @@ export function List<T>(props: ListProps<T>) {
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
+      // A browser counts scrolling by arrow key as a drag.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       maintainVisibleContentPosition={UNANCHORED}
       {...props}
     />

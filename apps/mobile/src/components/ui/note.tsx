@@ -1,6 +1,7 @@
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { cn } from '@/lib/cn';
 import { Icon, type Glyph } from './icon';
 import { Text } from './text';
@@ -20,6 +21,7 @@ export function Note({
   icon = problem ? WarningIcon : InfoIcon,
   className,
 }: NoteProps) {
+  useAnnouncement(problem ? text : null);
   const tone = problem ? 'loss' : 'muted';
   return (
     <View className={cn('flex-row gap-2', className)}>

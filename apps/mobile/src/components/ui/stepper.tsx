@@ -16,26 +16,37 @@ interface StepperProps {
   className?: string;
 }
 
+/** What is being typed. `sent` are the numbers reported on the way, which may come back late. */
+interface Draft {
+  text: string;
+  sent: number[];
+  over: number;
+}
+
 /** A whole number that can be stepped or typed. It only ever reports a number in range. */
 export function Stepper({ label, value, min, max, onChange, className }: StepperProps) {
-  const [typed, setTyped] = useState<string | null>(null);
+  const [draft, setDraft] = useState<Draft | null>(null);
+  // On a phone the field keeps focus while a tap elsewhere changes the number.
+  if (draft && draft.over !== value) {
+    setDraft(draft.sent.includes(value) ? { ...draft, over: value } : null);
+  }
 
   function type(text: string) {
     if (!/^\d*$/.test(text)) return;
     const number = Math.min(Number(text), max);
-    setTyped(text && String(number));
+    setDraft({ text: text && String(number), sent: [...(draft?.sent ?? []), number], over: value });
     if (text && number >= min) onChange(number);
   }
 
   function step(by: number) {
-    setTyped(null);
+    setDraft(null);
     onChange(value + by);
   }
 
   return (
     <View
       className={cn(
-        'flex-row items-center self-start rounded-control border border-line',
+        'flex-row items-center justify-between self-start rounded-control border border-line',
         className,
       )}
     >
@@ -51,11 +62,12 @@ export function Stepper({ label, value, min, max, onChange, className }: Stepper
         enterKeyHint="done"
         selectTextOnFocus
         maxFontSizeMultiplier={1.4}
-        value={typed ?? String(value)}
+        value={draft?.text ?? String(value)}
         onChangeText={type}
-        onBlur={() => setTyped(null)}
+        onBlur={() => setDraft(null)}
         className={cn(
-          'grow p-0 text-center font-mono-strong focus:bg-pressed',
+          // A phone's layout would stretch the stepper across its row around a field that grew.
+          'shrink p-0 text-center font-mono-strong focus:bg-pressed',
           max > 99 ? 'w-[4rem]' : 'w-[2.75rem]',
         )}
       />

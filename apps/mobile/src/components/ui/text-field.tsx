@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { cn } from '@/lib/cn';
 import { Input, type InputProps } from './input';
 import { Text } from './text';
@@ -9,6 +10,7 @@ interface TextFieldProps extends InputProps {
 }
 
 export function TextField({ label, error, className, ...props }: TextFieldProps) {
+  useAnnouncement(error);
   return (
     <View className="gap-2">
       <Text variant="label" tone="muted" aria-hidden>

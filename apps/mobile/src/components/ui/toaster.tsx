@@ -8,5 +8,6 @@ export const toasts = {
 
 /** At the top, clear of sheets, the keyboard and the tab bar. */
 export function Toaster() {
-  return <NativeToaster position="top-center" />;
+  // On iOS the overlay is modal, so VoiceOver could reach nothing else while a toast showed.
+  return <NativeToaster position="top-center" fullWindowOverlay={false} />;
 }
