@@ -1,21 +1,30 @@
 import type * as z from 'zod';
 import { parseJsonArray, unreadable } from './records';
 
+/** Both are far more than any list's page has. */
+const MAX_CHUNKS = 50_000;
+const MAX_USES_OF_KEY = 1000;
+
 /** The data that a Next.js page embeds, as one text. The page is never executed. */
 export function pageData(html: string): string {
-  const chunks = arraysAfter(html, 'self.__next_f.push(');
-  if (chunks.length === 0) throw unreadable("it is not the list's page, or the page holds no data");
-  return chunks
-    .map(([type, text]) => (type === 1 && typeof text === 'string' ? text : ''))
-    .join('');
+  let data = '';
+  for (const [type, text] of arraysAfter(html, 'self.__next_f.push(', MAX_CHUNKS)) {
+    if (type === 1 && typeof text === 'string') data += text;
+  }
+  if (!data) throw unreadable("it is not the list's page, or the page holds no data");
+  return data;
 }
 
 /** The records under one of the keys. Menus use the same keys, so the records' shape decides. */
 export function recordsUnder(data: string, keys: string[], shape: z.ZodType): unknown[] {
-  return keys
-    .flatMap((key) => arraysAfter(data, `"${key}":`))
-    .filter((entries) => entries.slice(0, 50).some((entry) => shape.safeParse(entry).success))
-    .reduce((longest, entries) => (entries.length > longest.length ? entries : longest), []);
+  const fits = (entry: unknown) => shape.safeParse(entry).success;
+  let longest: unknown[] = [];
+  for (const key of keys) {
+    for (const entries of arraysAfter(data, `"${key}":`, MAX_USES_OF_KEY)) {
+      if (entries.length > longest.length && entries.slice(0, 50).some(fits)) longest = entries;
+    }
+  }
+  return longest;
 }
 
 /** The records of a page, or of a file that holds them as a bare JSON array. */
@@ -23,15 +32,13 @@ export function pageRecords(text: string, keys: string[], shape: z.ZodType): unk
   return /^\s*[[{]/.test(text) ? parseJsonArray(text) : recordsUnder(pageData(text), keys, shape);
 }
 
-function arraysAfter(text: string, marker: string): unknown[][] {
-  const arrays: unknown[][] = [];
-  let at = text.indexOf(`${marker}[`);
-  while (at >= 0) {
+function* arraysAfter(text: string, marker: string, most: number): Generator<unknown[]> {
+  for (let count = 1, at = text.indexOf(`${marker}[`); at >= 0; count++) {
+    if (count > most) throw unreadable(`the page's data is in over ${most} parts`);
     const end = endOfArray(text, at + marker.length);
-    arrays.push(parseJsonArray(text.slice(at + marker.length, end)));
+    yield parseJsonArray(text.slice(at + marker.length, end));
     at = text.indexOf(`${marker}[`, end);
   }
-  return arrays;
 }
 
 function endOfArray(text: string, start: number): number {

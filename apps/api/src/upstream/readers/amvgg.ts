@@ -15,7 +15,7 @@ import type { Reader, ValueRow } from '../rows';
 import { parseDate } from '../sheets/dates';
 
 const Entry = z
-  .looseObject({ id: RecordId, name: RecordName, lastUpdatedAt: z.string().catch('') })
+  .looseObject({ id: RecordId, name: RecordName, lastUpdatedAt: z.string().max(60).catch('') })
   .refine((entry) => 'value' in entry || 'regularValue' in entry, 'no value field');
 
 /** In the order of PET_FORMS. `regular`, `neon` and `mega` mean fly and ride, not the plain pet. */

@@ -1,7 +1,13 @@
-import { cleanText } from '@evenhand/contracts';
 import * as z from 'zod';
 import { categoryName } from '../formats/labels';
-import { listPrice, parseJson, pricedReading, readRecords, RecordName } from '../formats/records';
+import {
+  listPrice,
+  listText,
+  parseJson,
+  pricedReading,
+  readRecords,
+  RecordName,
+} from '../formats/records';
 import type { Reader, ValueRow } from '../rows';
 
 export const TIERS = 12;
@@ -54,7 +60,7 @@ function toRow({
   const options = USES_VARIANTS.has(category) ? VARIANT_OPTIONS : OPTIONS;
   const traits = Object.entries(config).map(([key, setting]) => `${key} ${setting}`);
   const unknown = traits.filter((trait) => !options.has(trait)).sort();
-  const name = unknown.length > 0 ? cleanText(`${id} (${unknown.join(', ')})`) : id;
+  const name = unknown.length > 0 ? listText(`${id} (${unknown.join(', ')})`) : id;
   const known = [...options.keys()].filter((trait) => traits.includes(trait));
   return {
     externalId: `${category}:${name}`,

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { listPrice, parseJson, RecordName, someStock } from '../formats/records';
+import { listPrice, parseStock, RecordName, someStock } from '../formats/records';
 import type { Reader } from '../rows';
 
 const SHOPS = { regular: 'normal', mirage: 'mirage' };
@@ -13,7 +13,7 @@ export const bloxvaluesStock = {
   kind: 'stock',
   read: (text) =>
     someStock(
-      parseJson(text, Reply).map(({ name, type, price }) => ({
+      parseStock(text, Reply).map(({ name, type, price }) => ({
         name,
         shop: SHOPS[type],
         price: listPrice(price) ?? undefined,

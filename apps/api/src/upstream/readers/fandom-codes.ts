@@ -1,9 +1,8 @@
 import { cleanText, quoteCell } from '@evenhand/contracts';
-import type { CheerioAPI } from 'cheerio/slim';
 import * as z from 'zod';
 import { MAX_LENGTH } from '../fields';
-import { readHtml } from '../formats/html';
-import { parseJson, unreadable } from '../formats/records';
+import { readParts, type Part } from '../formats/html';
+import { listText, parseJson, unreadable } from '../formats/records';
 import type { CodeRow, Reader } from '../rows';
 import { parseDate } from '../sheets/dates';
 
@@ -19,26 +18,20 @@ export const fandomCodes = {
   read(text) {
     const { error, parse } = parseJson(text, Reply);
     if (error) throw unreadable(`the wiki answered ${quoteCell(error.info ?? error.code)}`);
-    const rows = readHtml(parse?.text['*'] ?? '', readWorkingTable);
+    const rows = readParts(parse?.text['*'] ?? '', 'table#tpt-1 tr', readRow).flat();
     if (rows.length === 0) throw unreadable('the page has no table of working codes');
     return rows;
   },
 } satisfies Reader;
 
-function readWorkingTable($: CheerioAPI): CodeRow[] {
-  return $('table#tpt-1 tr')
-    .toArray()
-    .flatMap((row) => {
-      const tag = $(row).find('td code').first();
-      const code = cleanText(tag.text());
-      if (!code || code.length > MAX_LENGTH.code) return [];
-      const [reward, date] = tag
-        .closest('td')
-        .nextAll('td')
-        .toArray()
-        .map((cell) => cleanText($(cell).text().slice(0, MAX_LENGTH.reward)));
-      // A note across the table's width has no cells after it.
-      if (reward === undefined) return [];
-      return [{ code, reward, expired: false, firstSeenAt: parseDate(date ?? '') }];
-    });
+const textOf = (cell: Part) => cleanText(cell.text().slice(0, MAX_LENGTH.reward));
+
+function readRow(row: Part): CodeRow[] {
+  const tag = row.find('td code').first();
+  const code = listText(tag.text());
+  const reward = tag.closest('td').next('td');
+  // A note across the table's width has no cells after it.
+  if (!code || code.length > MAX_LENGTH.code || reward.length === 0) return [];
+  const firstSeenAt = parseDate(textOf(reward.next('td')));
+  return [{ code, reward: textOf(reward), expired: false, firstSeenAt }];
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { undoubled } from '../formats/fruit-names';
-import { listPrice, parseJson, RecordName, someStock } from '../formats/records';
+import { listPrice, parseStock, RecordName, someStock } from '../formats/records';
 import type { Reader, StockRow } from '../rows';
 
 const Shelf = z.array(z.looseObject({ name: RecordName, onSale: z.boolean() })).nullish();
@@ -9,7 +9,7 @@ const Reply = z.object({ data: z.array(z.object({ normalStock: Shelf, mirageStoc
 export const gamersbergStock = {
   kind: 'stock',
   read(text) {
-    const { data } = parseJson(text, Reply);
+    const { data } = parseStock(text, Reply);
     // Joining several readings could mix two rotations, so each shop takes the first with stock.
     const rows = (['normal', 'mirage'] as const).flatMap((shop) => {
       const readings = data.map((reading) => onSale(reading[`${shop}Stock`], shop));

@@ -6,7 +6,8 @@ import { categoryName, titleLabel } from '../formats/labels';
 import {
   listLabel,
   listPrice,
-  parseJson,
+  MAX_RECORDS,
+  parseJsonArray,
   pricedReading,
   readRecords,
   RecordId,
@@ -18,7 +19,7 @@ import type { Reader, ValueRow } from '../rows';
 const Entry = z.looseObject({
   id: RecordId,
   name: RecordName,
-  tags: z.array(z.string()).catch([]),
+  tags: z.array(z.unknown()).max(50).catch([]),
 });
 const PERMANENT = /^permanent (?=.*\w)/i;
 const FRUIT_TAG = /^(physical|permanent)$/i;
@@ -33,16 +34,19 @@ export const gamersberg = {
 } satisfies Reader;
 
 function readEvents(text: string): unknown[] {
+  if (text.split(/[\r\n]/, MAX_RECORDS + 1).length > MAX_RECORDS) {
+    throw unreadable(`the stream is over the limit of ${MAX_RECORDS} lines`);
+  }
   const events: string[] = [];
   createParser({ onEvent: ({ data }) => events.push(data) }).feed(`${text}\n\n`);
   const lines = events.flatMap((data) => data.split('\n'));
   if (lines.length === 0) throw unreadable('it is not an event stream');
   if (lines.pop()?.trim() !== '[END]') throw unreadable('the stream is cut off before its end');
-  return lines.map((line) => parseJson(line, z.unknown()));
+  return parseJsonArray(`[${lines.join(',')}]`);
 }
 
 function toRow(entry: z.infer<typeof Entry>): ValueRow {
-  const isFruit = entry.tags.some((tag) => FRUIT_TAG.test(tag));
+  const isFruit = entry.tags.some((tag) => FRUIT_TAG.test(listLabel(tag) ?? ''));
   return {
     externalId: entry.id,
     name: undoubled(entry.name.replace(PERMANENT, '')),

@@ -1,8 +1,6 @@
-import { cleanText } from '@evenhand/contracts';
-import type { CheerioAPI } from 'cheerio/slim';
 import * as z from 'zod';
 import { webAddress } from '../fields';
-import { readHtml } from '../formats/html';
+import { readParts, type Part } from '../formats/html';
 import { categoryName } from '../formats/labels';
 import {
   listLabel,
@@ -20,7 +18,7 @@ const Block = z.looseObject({ id: RecordId, name: RecordName, value: z.string() 
 export const mm2values = {
   kind: 'values',
   read(text, { url }) {
-    const { records, warnings } = readRecords(readHtml(text, readBlocks), Block);
+    const { records, warnings } = readRecords(readParts(text, 'div.stackable', readBlock), Block);
     if (records.length === 0) throw unreadable("it is not one of the list's pages of items");
     const page = url && new URL(url).searchParams.get('p');
     const category = categoryName(page === 'legend' ? 'legendary' : page);
@@ -28,7 +26,7 @@ export const mm2values = {
       externalId: block.id,
       name: block.name,
       form: '',
-      value: listPrice(cleanText(block.value)),
+      value: listPrice(block.value),
       category,
       demand: listLabel(block.demand),
       imageUrl: webAddress(block.image, 'https://www.mm2values.com'),
@@ -37,21 +35,16 @@ export const mm2values = {
   },
 } satisfies Reader;
 
-function readBlocks($: CheerioAPI): unknown[] {
-  return $('div.stackable')
-    .toArray()
-    .map((element) => {
-      const block = $(element);
-      const text = block.text();
-      const button = block.find('[onclick*="stackValue("]').attr('onclick') ?? '';
-      return {
-        id: /,\s*['"]?(\w+)['"]?\s*\)[\s;]*$/.exec(button)?.[1],
-        // A chroma's name sits in a nested div, and its bold runs on over the value.
-        name: (block.find('b').first().text() || text).split('Value:')[0],
-        // The printed value, because the button's own figure turns barter text into a number.
-        value: /Value:(.*?)(Range:|Demand:|$)/m.exec(text)?.[1],
-        demand: /Demand:\s*([\d.]+)/.exec(text)?.[1],
-        image: block.find('img').attr('src'),
-      };
-    });
+function readBlock(block: Part) {
+  const text = block.text();
+  const button = block.find('[onclick*="stackValue("]').attr('onclick') ?? '';
+  return {
+    id: /,\s*['"]?(\w+)['"]?\s*\)[\s;]*$/.exec(button.slice(-300))?.[1],
+    // A chroma's name sits in a nested div, and its bold runs on over the value.
+    name: (block.find('b').first().text() || text).split('Value:')[0],
+    // The printed value, because the button's own figure turns barter text into a number.
+    value: /Value:(.*?)(Range:|Demand:|$)/m.exec(text)?.[1],
+    demand: /Demand:\s*([\d.]+)/.exec(text)?.[1],
+    image: block.find('img').attr('src'),
+  };
 }

@@ -1,5 +1,6 @@
 import {
   foldName,
+  MAX_TABLE_ROWS,
   quoteCell,
   readTable,
   TableError,
@@ -7,6 +8,7 @@ import {
   type TableRow,
   type TableShape,
 } from '@evenhand/contracts';
+import { checkJsonSize } from '../../lib/json-size';
 import { Problem } from '../../lib/problem';
 import { MAX_LENGTH } from '../fields';
 
@@ -16,6 +18,7 @@ export function readSheet<const Column extends string, Result>(
   shape: TableShape<Column>,
   read: (table: Table<Column>) => Result,
 ): Result {
+  checkJsonSize(text, 'The file', shape.maxRows ?? MAX_TABLE_ROWS);
   try {
     return read(readTable(text, shape));
   } catch (error) {
