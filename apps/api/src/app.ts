@@ -1,15 +1,13 @@
 import { cors } from '@elysia/cors';
 import { node } from '@elysia/node';
-import { openapi } from '@elysia/openapi';
 import { Elysia } from 'elysia';
-import * as z from 'zod';
-import manifest from '../package.json' with { type: 'json' };
 import type { Context } from './context';
 import { errorReplies } from './plugins/errors';
 import { jsonBodies } from './plugins/json-body';
 import type { ReplyCache } from './plugins/reply-cache';
 import { accountRoutes } from './routes/account';
 import { codeRoutes } from './routes/codes';
+import { openApiRoute } from './routes/describe';
 import { healthRoutes } from './routes/health';
 import { pageRoutes } from './routes/pages';
 import { shopRoutes } from './routes/shop';
@@ -34,14 +32,7 @@ export function buildApp(ctx: Context, cache: ReplyCache) {
     )
     .use(errorReplies(ctx))
     .use(jsonBodies())
-    .use(
-      openapi({
-        provider: null,
-        specPath: '/openapi.json',
-        mapJsonSchema: { zod: (schema: z.ZodType) => z.toJSONSchema(schema, { io: 'input' }) },
-        documentation: { info: { title: 'Evenhand API', version: manifest.version } },
-      }),
-    )
+    .use(openApiRoute())
     .use(healthRoutes(ctx))
     .use(valueRoutes(ctx, cache))
     .use(codeRoutes(ctx, cache))

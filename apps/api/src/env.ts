@@ -7,11 +7,14 @@ const commaList = <T>(each: z.ZodType<T, string>) =>
     .transform((text) => text.split(',').map((part) => part.trim()))
     .pipe(z.array(each));
 const count = (fallback: number) => z.coerce.number().int().positive().default(fallback);
+const seconds = (fallback: number) => z.coerce.number().int().min(1).max(3600).default(fallback);
 
 const Env = z.object({
   DATABASE_URL: z
     .string('set it to your database, as in postgres://user:password@localhost:5432/evenhand')
     .regex(/^postgres(ql)?:\/\//, 'it must start with postgres://'),
+  DATABASE_TIMEOUT_SECONDS: seconds(20),
+  IMPORT_TIMEOUT_SECONDS: seconds(300),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   HOST: z.string().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),

@@ -1,14 +1,8 @@
-import { openContext } from './context';
-import { readEnv } from './env';
-import { runUntilSignal } from './lib/process';
+import { runDaemon } from './daemon';
 import { startServer } from './server';
 
-await runUntilSignal(async () => {
-  const ctx = await openContext(readEnv());
+await runDaemon('DATABASE_TIMEOUT_SECONDS', async (ctx) => {
   const server = await startServer(ctx);
   ctx.log.info({ port: server.port }, 'listening');
-  return async () => {
-    await server.stop();
-    await ctx.close();
-  };
+  return server;
 });

@@ -1,14 +1,8 @@
-import { openContext } from './context';
-import { readEnv } from './env';
+import { runDaemon } from './daemon';
 import { startWorker } from './jobs/start-worker';
-import { runUntilSignal } from './lib/process';
 
-await runUntilSignal(async () => {
-  const ctx = await openContext(readEnv());
+await runDaemon('IMPORT_TIMEOUT_SECONDS', async (ctx) => {
   const worker = await startWorker(ctx);
   ctx.log.info('worker started');
-  return async () => {
-    await worker.stop();
-    await ctx.close();
-  };
+  return worker;
 });

@@ -1,7 +1,7 @@
 import { SECOND } from '@evenhand/contracts';
 import { sql } from 'drizzle-orm';
-import type pg from 'pg';
-import { connect, type Database } from './client';
+import type { Database } from './client';
+import { holdConnection, type HeldConnection } from './held-connection';
 
 const CHANGES_CHANNEL = 'evenhand_changes';
 
@@ -15,37 +15,39 @@ export async function announceChange(db: Database, gameId: string, topic: Topic)
   await db.execute(sql`select pg_notify(${CHANGES_CHANNEL}, ${changeTag(gameId, topic)})`);
 }
 
+interface Follower {
+  onChange(tag: string): void;
+  onLost(reason: unknown): void;
+  onBack(): void;
+}
+
 /** Hears announcements, and reconnects by itself. Those made while not `connected` are missed. */
-export async function followChanges(
-  url: string,
-  onChange: (tag: string) => void,
-  onLost: () => void,
-) {
-  let listening: pg.Client | undefined;
+export async function followChanges(url: string, timeoutMs: number, follower: Follower) {
+  let listening: HeldConnection;
   let closed = false;
 
   async function listen(): Promise<void> {
-    const client = await connect(url);
-    if (closed) return client.end();
-    client.on('notification', ({ payload = '' }) => onChange(payload));
-    await client.query(`listen ${CHANGES_CHANNEL}`);
-    listening = client.once('end', () => {
-      listening = undefined;
-      onLost();
+    const connection = await holdConnection(url, timeoutMs);
+    await connection.listen(CHANGES_CHANNEL, follower.onChange);
+    if (closed) return connection.close();
+    connection.lost.throwIfAborted();
+    connection.lost.addEventListener('abort', () => {
+      follower.onLost(connection.lost.reason);
       retry();
     });
+    listening = connection;
   }
 
   function retry(): void {
-    if (!closed) setTimeout(() => void listen().catch(retry), SECOND / 2).unref();
+    if (!closed) setTimeout(() => void listen().then(follower.onBack, retry), SECOND / 2).unref();
   }
 
   await listen();
   return {
-    connected: () => listening !== undefined,
-    close: async () => {
+    connected: () => !listening.lost.aborted,
+    close: () => {
       closed = true;
-      await listening?.end();
+      return listening.close();
     },
   };
 }

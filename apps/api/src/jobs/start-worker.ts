@@ -9,7 +9,7 @@ import { createTasks, CRONTAB, PLAN_READS } from './tasks';
 
 const SETTINGS = {
   concurrentJobs: 6,
-  // After this long, a stopping worker gives up its downloads. Imports always finish.
+  // After this long, a stopping worker gives up its downloads. Imports carry on.
   gracefulShutdownAbortTimeout: 10 * SECOND,
   // Unbatched, losing the database as a job ends is an unhandled rejection, which ends the
   // process. Batched, it only stops the runner.
@@ -19,7 +19,7 @@ const SETTINGS = {
 
 /** Reads every list that is switched on, when it is due. `stop` lets reads under way finish. */
 export async function startWorker(ctx: Context): Promise<{ stop(): Promise<void> }> {
-  const pool = createPool(ctx.env.DATABASE_URL);
+  const pool = createPool(ctx.env.DATABASE_URL, ctx.env.IMPORT_TIMEOUT_SECONDS * SECOND);
   const stopping = new AbortController();
   const running = keepRunning(ctx, pool, await startRunner(ctx, pool), stopping.signal);
   return {

@@ -7,8 +7,11 @@ export function exitOnFailure(error: unknown): never {
 
 /** Runs a long-lived process. `start` returns how to stop it, which SIGINT and SIGTERM call. */
 export async function runUntilSignal(start: () => Promise<() => Promise<void>>): Promise<void> {
-  const stop = await start().catch(exitOnFailure);
-  await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
-  await stop().catch(exitOnFailure);
+  let stop: (() => Promise<void>) | undefined;
+  const signalled = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  start().then((given) => (stop = given), exitOnFailure);
+  await signalled;
+  // One that is still starting has nothing to finish.
+  await stop?.().catch(exitOnFailure);
   process.exit(0);
 }

@@ -1,9 +1,12 @@
-import { MAX_REQUEST_BYTES } from '@evenhand/contracts';
+import { MAX_ACCOUNT_ENTRIES, MAX_REQUEST_BYTES } from '@evenhand/contracts';
 import { Elysia } from 'elysia';
+import { checkJsonSize } from '../lib/json-size';
 import { Problem } from '../lib/problem';
 import { readText, tooLarge } from '../lib/text';
 
 const WHAT = 'The request body';
+/** Elysia writes a body that it refuses into its error, indented, so depth multiplies its size. */
+const MAX_DEPTH = 6;
 
 /** Reads every body as JSON within the size limit, which the Node adapter does not enforce. */
 export const jsonBodies = () =>
@@ -18,7 +21,9 @@ export const jsonBodies = () =>
         throw new Problem('invalid', 'Send a JSON body, with Content-Type: application/json.');
       }
       const chunks = stream.values({ preventCancel: true });
-      return JSON.parse(await readText(chunks, WHAT, MAX_REQUEST_BYTES)) as unknown;
+      const text = await readText(chunks, WHAT, MAX_REQUEST_BYTES);
+      checkJsonSize(text, WHAT, MAX_ACCOUNT_ENTRIES, MAX_DEPTH);
+      return JSON.parse(text) as unknown;
     } catch (error) {
       // The rest is thrown away as it comes. Closing the socket would also lose the refusal.
       stream?.pipeTo(new WritableStream()).catch(() => undefined);

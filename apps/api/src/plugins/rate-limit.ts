@@ -1,7 +1,8 @@
 import { hash } from 'node:crypto';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Context } from '../context';
-import { outage } from '../db/failures';
+import { DatabaseOutage } from '../db/failures';
+import { callerOf } from '../lib/caller';
 import { Problem } from '../lib/problem';
 
 /** A limit per minute that all servers share. The returned function throws once it is passed. */
@@ -20,7 +21,7 @@ export function createRateLimit(ctx: Context, name: string, perMinute: number) {
     try {
       await limiter.consume(hash('sha256', caller, 'base64url'));
     } catch (error) {
-      if (!(error instanceof RateLimiterRes)) throw outage(error);
+      if (!(error instanceof RateLimiterRes)) throw new DatabaseOutage(error);
       throw new Problem('rate_limited', `Too many requests: the limit is ${perMinute} a minute.`, {
         retryAfterSeconds: Math.max(1, Math.ceil(error.msBeforeNext / 1000)),
       });
@@ -32,5 +33,5 @@ export function createRateLimit(ctx: Context, name: string, perMinute: number) {
 export function clientAddress(ctx: Context, request: Request & { ip?: string }): string {
   const { PROXY_HOPS } = ctx.env;
   const forwarded = PROXY_HOPS > 0 ? request.headers.get('x-forwarded-for') : null;
-  return forwarded?.split(',').at(-PROXY_HOPS)?.trim() ?? request.ip ?? 'unknown';
+  return callerOf(forwarded?.split(',').at(-PROXY_HOPS)?.trim() ?? request.ip ?? 'unknown');
 }

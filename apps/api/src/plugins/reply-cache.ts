@@ -1,11 +1,13 @@
-import { MINUTE } from '@evenhand/contracts';
+import { MINUTE, SECOND } from '@evenhand/contracts';
 import type { Context as Exchange } from 'elysia';
 import type { Context } from '../context';
 import { changeTag, followChanges, type Topic } from '../db/changes';
 import { prepareReply, sendReply, type PreparedReply } from './prepared-reply';
 
-/** Bounds the harm of an announcement lost on a connection that died without notice. */
+/** Bounds how long a change that nobody announced, such as one made in SQL, goes unseen. */
 const LONGEST_KEEP = 5 * MINUTE;
+/** A build that has read nothing yet cannot be out of date. */
+const NOT_BEGUN = Infinity;
 
 /** The tag of the list of games, which a change to any game outdates. */
 export const ALL_GAMES = 'games';
@@ -20,21 +22,29 @@ interface Entry {
 }
 
 /** Keeps the replies that are the same for everyone, until `announceChange` outdates them. */
-export async function createReplyCache(ctx: Context) {
+export async function createReplyCache({ env, log, now }: Context) {
   const entries = new Map<string, Entry>();
+
+  function outdate(tag: string): void {
+    const entry = entries.get(tag);
+    if (entry && entry.validUntil !== NOT_BEGUN) entry.validUntil = 0;
+  }
 
   function forget(tag: string): void {
     const [topic, gameId = ''] = tag.split(':');
     const topics: Topic[] = topic === 'game' ? ['game', 'codes', 'shop'] : [topic as Topic];
-    for (const each of topics) entries.delete(changeTag(gameId, each));
-    if (topic !== 'codes') entries.delete(ALL_GAMES);
+    for (const each of topics) outdate(changeTag(gameId, each));
+    if (topic !== 'codes') outdate(ALL_GAMES);
   }
 
+  /** Builds of one reply take turns, so that a burst of changes costs two builds, not one each. */
   function start(tag: string, build: Build): Entry {
     const entry: Entry = {
-      validUntil: ctx.now() + LONGEST_KEEP,
-      pending: build()
-        .then(async ({ body, validUntil = Infinity }) => {
+      validUntil: NOT_BEGUN,
+      pending: Promise.allSettled([entries.get(tag)?.pending])
+        .then(async () => {
+          entry.validUntil = now() + LONGEST_KEEP;
+          const { body, validUntil = Infinity } = await build();
           entry.validUntil = Math.min(entry.validUntil, validUntil);
           return (entry.reply = await prepareReply(body, tag.startsWith('game:')));
         })
@@ -47,7 +57,14 @@ export async function createReplyCache(ctx: Context) {
     return entry;
   }
 
-  const changes = await followChanges(ctx.env.DATABASE_URL, forget, () => entries.clear());
+  const changes = await followChanges(env.DATABASE_URL, env.DATABASE_TIMEOUT_SECONDS * SECOND, {
+    onChange: forget,
+    onBack: () => log.info('database back'),
+    onLost(err) {
+      entries.clear();
+      log.warn({ err }, 'database lost');
+    },
+  });
 
   return {
     /** For a route's own write, so that its next read does not race the announcement. */
@@ -56,7 +73,7 @@ export async function createReplyCache(ctx: Context) {
     /** `tag` is `changeTag(…)` or `ALL_GAMES`. Callers that arrive together share one build. */
     send(tag: string, request: Request, set: Exchange['set'], build: Build) {
       const kept = entries.get(tag);
-      const { reply, pending } = kept && ctx.now() < kept.validUntil ? kept : start(tag, build);
+      const { reply, pending } = kept && now() < kept.validUntil ? kept : start(tag, build);
       if (reply) return sendReply(reply, request, set);
       return pending.then((built) => sendReply(built, request, set));
     },

@@ -4,6 +4,7 @@ import {
   Done,
   SessionReply,
   SessionRequest,
+  SYNC_BATCH_SIZE,
   syncBatchOf,
   SYNCED_LIST_NAMES,
   SYNCED_LISTS,
@@ -19,7 +20,7 @@ import { deleteAccount } from '../services/accounts/deletion';
 import { mergeEntries, readEntries } from '../services/accounts/entries';
 import { createLoginProvider } from '../services/accounts/login-provider';
 import { endSession, openSession, resumeSession, signedOut } from '../services/accounts/sessions';
-import { describeRoute } from './describe';
+import { describeRoute, SIGNED_IN } from './describe';
 
 type RateLimit = ReturnType<typeof createRateLimit>;
 
@@ -28,6 +29,14 @@ const PageQuery = z.object({ since: z.coerce.number().int().min(0).default(0) })
 
 const bearerToken = (request: Request): string =>
   /^Bearer (\S+)$/i.exec(request.headers.get('authorization') ?? '')?.[1] ?? '';
+
+/** zod reports every fault in an array, and a long batch of junk has enough to fill the memory. */
+const upToFirstFault = (entry: z.ZodType<SyncedEntry>) =>
+  z.preprocess((given) => {
+    if (!Array.isArray(given) || given.length <= SYNC_BATCH_SIZE) return given;
+    const fault = given.findIndex((each) => !entry.safeParse(each).success);
+    return fault < 0 ? given : given.slice(0, fault + 1);
+  }, z.array(entry));
 
 export function accountRoutes(ctx: Context) {
   const limit = createRateLimit(ctx, 'account', ctx.env.ACCOUNT_REQUESTS_PER_MINUTE);
@@ -47,6 +56,7 @@ function signInRoutes(ctx: Context, limit: RateLimit) {
         return openSession(ctx, await login.identify(body));
       },
       {
+        parse: 'json',
         body: SessionRequest,
         detail: describeRoute("Exchange the platform's code for a bearer token", SessionReply),
       },
@@ -54,7 +64,7 @@ function signInRoutes(ctx: Context, limit: RateLimit) {
 }
 
 function signedInRoutes(ctx: Context, limit: RateLimit) {
-  const routes = new Elysia()
+  const routes = new Elysia({ detail: SIGNED_IN })
     .derive(async ({ request }) => {
       const token = bearerToken(request);
       const account = await resumeSession(ctx, token);
@@ -74,6 +84,7 @@ function signedInRoutes(ctx: Context, limit: RateLimit) {
       detail: describeRoute('The alert settings', AlertSettings),
     })
     .put('/me/alerts', ({ account, body }) => mergeAlertSettings(ctx, account.id, body), {
+      parse: 'json',
       body: AlertSettings,
       detail: describeRoute('Offer alert settings; the later version stands', AlertSettings),
     });
@@ -91,7 +102,8 @@ function signedInRoutes(ctx: Context, limit: RateLimit) {
           entries: await mergeEntries(ctx, account.id, list, body.entries),
         }),
         {
-          body: syncBatchOf(entry),
+          parse: 'json',
+          body: z.object({ entries: upToFirstFault(entry) }),
           detail: describeRoute(`Merge a batch into the ${list}`, syncBatchOf(entry)),
         },
       );

@@ -7,7 +7,7 @@ import { clientAddress, createRateLimit } from '../plugins/rate-limit';
 import type { ReplyCache } from '../plugins/reply-cache';
 import { listCodes } from '../services/codes/codes';
 import { reportCode } from '../services/codes/reports';
-import { describeRoute } from './describe';
+import { describeRoute, OR_UNCHANGED } from './describe';
 
 const params = z.object({ id: Slug });
 
@@ -24,7 +24,11 @@ export function codeRoutes(ctx: Context, cache: ReplyCache) {
         }),
       {
         params,
-        detail: describeRoute("A game's codes: active first, then newest first", CodeList),
+        detail: describeRoute(
+          "A game's codes: active first, then newest first",
+          CodeList,
+          OR_UNCHANGED,
+        ),
       },
     )
     .post(
@@ -37,6 +41,7 @@ export function codeRoutes(ctx: Context, cache: ReplyCache) {
       },
       {
         params,
+        parse: 'json',
         body: CodeReportRequest,
         detail: describeRoute("Say whether a code worked. A device's first answer stands.", Code),
       },

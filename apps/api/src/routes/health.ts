@@ -1,8 +1,18 @@
+import { ERROR_STATUS } from '@evenhand/contracts';
 import { Elysia } from 'elysia';
 import type { Context } from '../context';
-import { readHealth } from '../services/health';
+import { Health, readHealth } from '../services/health';
+import { describeRoute, orUnavailable } from './describe';
 
 export const healthRoutes = (ctx: Context) =>
-  new Elysia().get('/health', () => readHealth(ctx), {
-    detail: { summary: 'The database and the age of each list. 503 when the database is down.' },
-  });
+  new Elysia().get(
+    '/health',
+    async ({ set }) => {
+      const health = await readHealth(ctx);
+      if (health.database === 'down') set.status = ERROR_STATUS.unavailable;
+      return health;
+    },
+    {
+      detail: describeRoute('The database and the age of each list', Health, orUnavailable(Health)),
+    },
+  );

@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import { changeTag } from '../db/changes';
 import type { ReplyCache } from '../plugins/reply-cache';
 import { readShops } from '../services/shop/shops';
-import { describeRoute } from './describe';
+import { describeRoute, OR_UNCHANGED } from './describe';
 
 export const shopRoutes = (ctx: Context, cache: ReplyCache) =>
   new Elysia().get(
@@ -18,6 +18,10 @@ export const shopRoutes = (ctx: Context, cache: ReplyCache) =>
       }),
     {
       params: z.object({ id: Slug }),
-      detail: describeRoute("A game's main shop and its others. 404 if it has none.", GameShops),
+      detail: describeRoute(
+        "A game's main shop and its others. 404 if it has none.",
+        GameShops,
+        OR_UNCHANGED,
+      ),
     },
   );

@@ -18,8 +18,10 @@ import { requireGame } from '../services/games';
 import { loadCatalogueWire } from '../services/values/catalogue';
 import { listGamesWithData, readCredits } from '../services/values/game-list';
 import { readHistoryBatch, readItemHistory, readItemValues } from '../services/values/item-values';
-import { describeRoute } from './describe';
+import { describeRoute, OR_UNCHANGED } from './describe';
 
+/** Elysia gives null for an id whose percent-encoding is broken. */
+const IdParams = z.object({ id: z.string('it is not percent-encoded UTF-8') });
 const HistoryQuery = z.object({
   days: z.coerce.number().int().min(1).max(366).default(CURVE_DAYS),
 });
@@ -43,7 +45,7 @@ export const valueRoutes = (ctx: Context, cache: ReplyCache) =>
       '/games',
       ({ request, set }) =>
         cache.send(ALL_GAMES, request, set, async () => ({ body: await listGamesWithData(ctx) })),
-      { detail: describeRoute('The games that have data.', GameList) },
+      { detail: describeRoute('The games that have data.', GameList, OR_UNCHANGED) },
     )
     .get(
       '/games/:id/items',
@@ -52,10 +54,16 @@ export const valueRoutes = (ctx: Context, cache: ReplyCache) =>
           body: await loadCatalogueWire(ctx, id),
         })),
       {
-        detail: describeRoute("A game's items and each list's figures, in columns.", CatalogueWire),
+        params: IdParams,
+        detail: describeRoute(
+          "A game's items and each list's figures, in columns.",
+          CatalogueWire,
+          OR_UNCHANGED,
+        ),
       },
     )
     .get('/games/:id/credits', ({ params }) => readCredits(ctx, params.id), {
+      params: IdParams,
       detail: describeRoute("The lists that a game's data comes from.", GameCredits),
     })
     .get(
@@ -64,6 +72,7 @@ export const valueRoutes = (ctx: Context, cache: ReplyCache) =>
         readHistoryBatch(ctx, (await requireGame(ctx, params.id)).id, batchIds(query)),
       {
         query: BatchQuery,
+        params: IdParams,
         detail: describeRoute(
           'The last 30 days of several items. Unknown ids are left out.',
           HistoryBatch,
@@ -71,9 +80,11 @@ export const valueRoutes = (ctx: Context, cache: ReplyCache) =>
       },
     )
     .get('/items/:id/values', ({ params }) => readItemValues(ctx, params.id), {
+      params: IdParams,
       detail: describeRoute("An item's reconciled value, and what each list says.", ItemValues),
     })
     .get('/items/:id/history', ({ params, query }) => readItemHistory(ctx, params.id, query.days), {
       query: HistoryQuery,
+      params: IdParams,
       detail: describeRoute('A point for each UTC day, null where no list was read.', ItemHistory),
     });

@@ -1,6 +1,9 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { buildApp } from '../../src/app';
 import { migrateDatabase } from '../../src/db/client';
 import { readEnv } from '../../src/env';
+import { createReplyCache } from '../../src/plugins/reply-cache';
+import { operationsOf } from '../support/api-requests';
 import { startService } from '../support/service';
 
 let service;
@@ -27,8 +30,51 @@ test('only configured origins may call from a browser', async () => {
   expect(await allowed('https://other.example')).toBeNull();
 });
 
-test('the OpenAPI document lists the routes', async () => {
-  expect((await service.get('/openapi.json')).body.paths).toHaveProperty('/health');
+test('the OpenAPI document describes every JSON route', async () => {
+  const operations = operationsOf((await service.get('/openapi.json')).body);
+  const described = operations.map(
+    ({ method, path }) => `${method} ${path.replace('{id}', ':id')}`,
+  );
+  const undescribed = buildApp(service.ctx, undefined)
+    .routes.map(({ method, path }) => `${method} ${path}`)
+    .filter((route) => !route.startsWith('OPTIONS') && !described.includes(route));
+  expect(undescribed.sort()).toEqual(
+    ['delete-account', 'openapi.json', 'privacy', 'terms'].map((page) => `GET /${page}`),
+  );
+  const json = { content: { 'application/json': { schema: { type: expect.any(String) } } } };
+  for (const operation of operations) {
+    expect(operation).toMatchObject({
+      summary: expect.any(String),
+      responses: { 200: json, default: {} },
+      ...(/POST|PUT/.test(operation.method) && { requestBody: json }),
+    });
+  }
+});
+
+test('a burst of changes costs one more build of a reply, which sees them all', async () => {
+  const cache = await createReplyCache(service.ctx);
+  const read = [];
+  let version = 0;
+  let finishFirst;
+  const firstMayFinish = new Promise((resolve) => (finishFirst = resolve));
+  const ask = () =>
+    cache.send('codes:demo', new Request(service.url), { headers: {} }, async () => {
+      const body = version;
+      read.push(body);
+      await firstMayFinish;
+      return { body };
+    });
+  const replies = [ask()];
+  while (version < 3) {
+    await new Promise(setImmediate);
+    version += 1;
+    cache.forget('codes:demo');
+    replies.push(ask());
+  }
+  finishFirst();
+  expect((await Promise.all(replies)).map(Number)).toEqual([0, 3, 3, 3]);
+  expect([Number(await ask()), read]).toEqual([3, [0, 3]]);
+  await cache.close();
 });
 
 test('a missing or unusable database gets one line that says what to do', async () => {

@@ -1,6 +1,6 @@
+import { SECOND } from '@evenhand/contracts';
 import type { Context } from '../../context';
-import { withConnection } from '../../db/client';
-import { outage } from '../../db/failures';
+import { holdConnection } from '../../db/held-connection';
 
 export interface ReadLocks {
   /** Aborts if the locks are lost, since another worker may then take over. */
@@ -11,29 +11,21 @@ export interface ReadLocks {
 }
 
 /** Locks that belong to one connection, so PostgreSQL frees them when their worker dies. */
-export function withReadLocks<T>(ctx: Context, work: (locks: ReadLocks) => Promise<T>): Promise<T> {
-  return withConnection(ctx.env.DATABASE_URL, async (client) => {
-    const lost = new AbortController();
-    client.once('error', (error) => lost.abort(outage(error)));
-    // By default the server takes two hours to notice that a machine has vanished.
-    await client.query(
-      'set tcp_keepalives_idle = 30; set tcp_keepalives_interval = 10; set tcp_keepalives_count = 3',
-    );
-    return work({
-      signal: lost.signal,
-      async claimList(sourceKey) {
-        const { rows } = await client.query<{ claimed: boolean }>(
-          `select pg_try_advisory_lock(hashtext('list'), $1) as claimed`,
-          [sourceKey],
-        );
-        return rows[0]?.claimed === true;
-      },
-      async withHost(host, ask) {
-        await client.query(`select pg_advisory_lock(hashtext('host'), hashtext($1))`, [host]);
-        return ask().finally(() =>
-          client.query(`select pg_advisory_unlock(hashtext('host'), hashtext($1))`, [host]),
-        );
-      },
-    });
-  });
+export async function withReadLocks<T>({ env }: Context, work: (locks: ReadLocks) => Promise<T>) {
+  const timeoutMs = env.IMPORT_TIMEOUT_SECONDS * SECOND;
+  const { query, lost, close } = await holdConnection(env.DATABASE_URL, timeoutMs);
+  return work({
+    signal: lost,
+    async claimList(sourceKey) {
+      const claim = `select pg_try_advisory_lock(hashtext('list'), $1) as claimed`;
+      const [row] = await query<{ claimed: boolean }>(claim, sourceKey);
+      return row?.claimed === true;
+    },
+    async withHost(host, ask) {
+      await query(`select pg_advisory_lock(hashtext('host'), hashtext($1))`, host);
+      return ask().finally(() =>
+        query(`select pg_advisory_unlock(hashtext('host'), hashtext($1))`, host),
+      );
+    },
+  }).finally(close);
 }

@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 import { isDatabaseOutage } from '../../db/failures';
 import { sources, type SourceRow } from '../../db/schema/sources';
 import { Problem } from '../../lib/problem';
+import type { Page } from '../../upstream/http/client';
 import { changeGame } from '../games';
 import { fetchList, type FetchOptions } from './fetch-list';
 import { importPages } from './import-pages';
@@ -30,11 +31,12 @@ export function readSource(
   options: ReadSourceOptions = {},
 ): Promise<ReadOutcome> {
   return withReadLocks(ctx, async (locks) => {
-    const source = await claim(ctx, seen, locks);
-    if (!source) return { sourceId: seen.id, status: 'skipped' };
+    const source = (await locks.claimList(seen.key)) && (await unreadSince(ctx, seen));
+    if (!source) return skipped(seen);
     const lastAttemptAt = new Date(ctx.now());
     try {
-      return await fetchAndImport(ctx, { ...source, lastAttemptAt }, locks, options);
+      const pages = await fetchList(ctx, source, locks, options);
+      return await importRead(ctx, source, { pages, lastAttemptAt }, options.dryRun);
     } catch (failure) {
       // Our own troubles are not the list's: it stays due, and is read again within a minute.
       options.signal?.throwIfAborted();
@@ -47,28 +49,29 @@ export function readSource(
   });
 }
 
-/** The list's current settings, unless another read is under way or came after `seen`. */
-async function claim(ctx: Context, seen: SourceRow, locks: ReadLocks) {
-  if (!(await locks.claimList(seen.key))) return undefined;
+const skipped = ({ id }: SourceRow): ReadOutcome => ({ sourceId: id, status: 'skipped' });
+
+/** The list's current settings, unless another read came after `seen`. */
+async function unreadSince(ctx: Context, seen: SourceRow) {
   const [source] = await ctx.db.select().from(sources).where(eq(sources.key, seen.key));
   return source?.lastAttemptAt?.getTime() === seen.lastAttemptAt?.getTime() ? source : undefined;
 }
 
 /** The attempt is stamped in the import's transaction, so a killed worker leaves the list due. */
-async function fetchAndImport(
-  ctx: Context,
+const importRead = (
+  outer: Context,
   source: SourceRow,
-  locks: ReadLocks,
-  { dryRun = false, ...options }: ReadSourceOptions,
-): Promise<ReadOutcome> {
-  const pages = await fetchList(ctx, source, locks, options);
-  const summary = await changeGame(ctx, source.gameId, async (change) => {
-    if (!dryRun) await stamp(change, source, { lastAttemptAt: source.lastAttemptAt });
-    return importPages(change, source, pages, dryRun);
+  { pages, lastAttemptAt }: { pages: Page[]; lastAttemptAt: Date },
+  dryRun = false,
+) =>
+  changeGame(outer, source.gameId, async (ctx): Promise<ReadOutcome> => {
+    // Our claim may have been lost without our knowing, and the list read by another worker.
+    if (!(await unreadSince(ctx, source))) return skipped(source);
+    if (!dryRun) await stamp(ctx, source, { lastAttemptAt });
+    const summary = await importPages(ctx, source, pages, dryRun);
+    const error = ('holdReason' in summary && summary.holdReason) || undefined;
+    return { ...summary, status: error ? 'held' : 'applied', error };
   });
-  const error = ('holdReason' in summary && summary.holdReason) || undefined;
-  return { ...summary, status: error ? 'held' : 'applied', error };
-}
 
 const stamp = (ctx: Context, { key }: SourceRow, fields: Partial<SourceRow>) =>
   ctx.db.update(sources).set(fields).where(eq(sources.key, key));
