@@ -78,18 +78,21 @@ function rankOf({ fit, reading, alias }: Match): number {
 
 function bestHits(catalogue: Catalogue, ranks: Match[][], limit: number): SearchHit[] {
   const hits = new Map<number, SearchHit>();
+  // A whole name that lacks the form asked for is still shown, after those that have it.
+  const formless = new Map<number, SearchHit>();
   for (const matches of Object.values(ranks)) {
     for (const { position, alias, fit, reading } of dearestFirst(catalogue, matches)) {
       if (hits.has(position)) continue;
       const family = catalogue.familyAt(position);
       const formNamed = reading.optionIds.length > 0;
       const item = (formNamed && itemInForm(catalogue, family.id, reading.optionIds)) || null;
-      if (formNamed && !item && fit !== FIT.exact) continue;
-      hits.set(position, { family, alias, item });
+      if (item || !formNamed) hits.set(position, { family, alias, item });
+      else if (fit === FIT.exact) formless.set(position, { family, alias, item });
       if (hits.size >= limit) return [...hits.values()];
     }
   }
-  return [...hits.values()];
+  const rest = [...formless].flatMap(([position, hit]) => (hits.has(position) ? [] : hit));
+  return [...hits.values(), ...rest].slice(0, limit);
 }
 
 const dearestFirst = (catalogue: Catalogue, matches: Match[]): Match[] =>

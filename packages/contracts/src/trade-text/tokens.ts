@@ -2,15 +2,16 @@ import { foldWords } from '../core';
 
 const WORDS = {
   divider: 'for vs versus',
-  joiner: 'and plus with also',
+  joiner: 'and nd plus with also',
   mine: 'my mine',
   theirs: 'their thier theirs there his her hers your yours ur',
   me: 'i im me we',
   them: 'they theyre them he hes him she shes someone',
   you: 'you u',
-  gives: 'give gives giving gave offer offers offering offered trade trades trading traded selling',
+  gives:
+    'give gives giving gave offer offers offering offered trade trades trading traded selling ft',
   gets: 'get gets getting got receive receiving want wants lf looking',
-  chat: `a an the what this that it is are am was do did does should would will can of in to exchange
+  chat: `a an the what this that it is are am was been being do doing did does should would will can of in to exchange
     return wfl w l win fair lose loss worth good accept ok pls plz please help hi hey guys thanks ty`,
 };
 
@@ -60,7 +61,21 @@ export function tokenize(text: string, isName: (word: string) => boolean): Token
     const role = ROLES.get(word) ?? null;
     return token(role === 'chat' && isName(word) ? null : role);
   });
-  return tokens.some(({ role }) => role === 'divider') ? tokens : withFourAsFor(tokens);
+  const placed = tokens.map((token, at) => ({
+    ...token,
+    role: roleAmong(token, tokens[at - 1], tokens[at + 1]),
+  }));
+  return placed.some(({ role }) => role === 'divider') ? placed : withFourAsFor(placed);
+}
+
+/** "owl n crow", "is my owl worth a crow", "i got offered a crow". */
+function roleAmong({ word, role }: Token, before?: Token, after?: Token): Role | null {
+  const followsName = before?.role === null && !/^\d+x?$/.test(before.word);
+  if (word === 'n' && followsName && (after?.role === null || after?.word === 'a')) return 'joiner';
+  if (word === 'worth' && role === 'chat' && before?.role === null) return 'divider';
+  if (word === 'offered' && /^(got|get|getting|was|been|being)$/.test(before?.word ?? ''))
+    return 'gets';
+  return role;
 }
 
 /** "owl 4 crow", as against "owl + 4 crows" or "me: owl 4 crows them: goat". */
