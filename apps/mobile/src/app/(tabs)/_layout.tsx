@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { Rail } from '@/components/shell/rail';
+import { screenLayout } from '@/components/shell/screen-layout';
 import { TabBar } from '@/components/shell/tab-bar';
 import { useUserData } from '@/hooks/use-user-data';
 import { useWide } from '@/hooks/use-wide';
@@ -12,6 +13,7 @@ export default function TabsLayout() {
   return (
     <Tabs
       tabBar={(props) => (wide ? <Rail {...props} /> : <TabBar {...props} />)}
+      screenLayout={screenLayout}
       screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
     />
   );

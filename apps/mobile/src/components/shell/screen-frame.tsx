@@ -22,8 +22,7 @@ export function ScreenFrame({ title, className, children }: ScreenFrameProps) {
   return (
     <View
       role="main"
-      // A browser keeps covered screens in the page, where the Tab key would still reach them.
-      className={cn('flex-1 items-center bg-page', !focused && 'web:invisible')}
+      className="flex-1 items-center bg-page"
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
     >
       <View className={cn('w-full flex-1', className)}>{children}</View>
