@@ -5,7 +5,7 @@ import { launchOptions } from './e2e/support/chromium';
 export default defineConfig({
   globalSetup: './e2e/support/global-setup.ts',
   projects: [
-    { name: 'app', testDir: 'e2e', testIgnore: 'recordings/**' },
+    { name: 'app', testDir: 'e2e', testIgnore: ['recordings/**', 'release/**'] },
     { name: 'recordings', testDir: 'e2e/recordings', timeout: 240_000 },
   ],
   forbidOnly: Boolean(process.env.CI),

@@ -1,35 +1,12 @@
-import { execFile } from 'node:child_process';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
-import sirv from 'sirv';
 import { createScratchDatabase } from '../../../api/dev/database';
 import { startStack } from '../../../api/dev/stack';
-import { API_PORT, API_URL, WEB_PORT, WEB_URL } from './addresses';
-
-const DEV_PROJECT = fileURLToPath(new URL('../../dev', import.meta.url));
-const EXPORT = `${DEV_PROJECT}/.expo/e2e`;
-
-const exportApp = () =>
-  promisify(execFile)(
-    'npx',
-    ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', EXPORT],
-    {
-      cwd: DEV_PROJECT,
-      env: { ...process.env, EVENHAND_API_URL: API_URL, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    },
-  );
+import { API_PORT, WEB_URL } from './addresses';
+import { devBuild } from './web-build';
 
 /** Serves the dev entry's web build, with the real API on a database of its own. */
 export default async function startServers() {
-  if (!process.env.E2E_SKIP_EXPORT) await exportApp();
-  const web = createServer(sirv(EXPORT, { single: true, maxAge: 3600 })).listen(
-    WEB_PORT,
-    'localhost',
-  );
-  await once(web, 'listening');
-
+  await devBuild.make();
+  const web = await devBuild.serve();
   const database = await createScratchDatabase();
   process.env.E2E_DATABASE_URL = database.url;
   const stack = await startStack({
