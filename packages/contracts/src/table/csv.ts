@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { findHeader, type CsvHeader } from './csv-header';
+import { tidyQuotes } from './csv-quotes';
 import {
   columnsOf,
   MAX_TABLE_ROWS,
@@ -61,9 +62,7 @@ function forEachRecord(
   visit: (line: number, fields: string[]) => void,
 ): void {
   const { separator } = header;
-  // People type a space after the separator, and CSV only opens a quote straight after it.
-  const spacedQuote = new RegExp(`(^|[${separator}]) *("[^"]*(?:""[^"]*){0,1000}")`, 'gm');
-  const csv = body.includes(' "') ? body.replace(spacedQuote, '$1$2') : body;
+  const csv = tidyQuotes(body, separator);
   let line = header.line;
   function step({ data: fields, errors }: Papa.ParseStepResult<string[]>): void {
     line += 1;

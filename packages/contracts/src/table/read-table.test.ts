@@ -99,3 +99,14 @@ test.each([
 test('a caller can set a lower limit on rows', () => {
   expect(() => readTable(CLEAN, { ...SHAPE, maxRows: 1 })).toThrow('limit of 1 rows');
 });
+
+test('spaces inside a quoted cell stay, and the first misplaced mark is the one reported', () => {
+  const read = (rows) => readTable(`name,value\n${rows}`, { required: ['name', 'value'] }).rows;
+  expect(read('"Owl, ""Big""" , "1,5"\n5" Hat,2\n').map(({ cells }) => cells)).toEqual([
+    { name: 'Owl, "Big"', value: '1,5' },
+    { name: '5" Hat', value: '2' },
+  ]);
+  expect(() => read(`Owl,1\n${`${'"a'.repeat(10_000)}\n`.repeat(1000)}`)).toThrow(
+    'Row 3: a quotation mark',
+  );
+});
