@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@evenhand/contracts';
+import { DAY, MINUTE, SECOND } from '@evenhand/contracts';
 import { createHttpBackend } from '@/services/backend/http-backend';
 import { createMemoryDevice, createStandInBackend, GAME } from '../stand-in';
 import { openRuntime } from './support';
@@ -84,4 +84,13 @@ test("the clock follows the server's, also after a restart, and a right clock is
   expect(clock.toDevice(clock.now())).toBe(Date.now());
   expect((await openRuntime(device)).clock.now()).toBe(clock.now());
   expect(await offsetAfterReply(0)).toBe(0);
+});
+
+test("a filter's error page does not set the clock, which would make old prices look fresh", async () => {
+  const { backend, clock } = await openRuntime(createMemoryDevice(), connect());
+  answer(403, '<html>Blocked at school</html>', {
+    date: new Date(Date.now() - 9 * DAY).toUTCString(),
+  });
+  await expect(backend.games()).rejects.toMatchObject({ kind: 'server' });
+  expect(clock.now()).toBe(Date.now());
 });

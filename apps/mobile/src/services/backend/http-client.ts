@@ -26,15 +26,21 @@ export function createHttpClient(baseUrl: string, timeLimitMs = TIME_LIMIT_MS) {
   const root = baseUrl.replace(/\/$/, '');
   const serverTime = createSignal<OffsetBounds>();
 
+  function noteServerTime({ ok, status, headers }: Response, sentAt: number): void {
+    // An error page may come from something in between, with a clock of its own.
+    if (!ok && status !== NOT_MODIFIED) return;
+    // The header drops the milliseconds, and was written at some point during the round trip.
+    const stamp = Date.parse(headers.get('date') ?? '');
+    if (stamp) serverTime.emit({ least: stamp - Date.now(), most: stamp + SECOND - sentAt });
+  }
+
   async function exchange(path: string, options: CallOptions): Promise<Reply> {
     const limit = new AbortController();
     const timer = setTimeout(() => limit.abort(), timeLimitMs);
     const sentAt = Date.now();
     try {
       const response = await fetch(root + path, { ...toInit(options), signal: limit.signal });
-      // The header drops the milliseconds, and was written at some point during the round trip.
-      const stamp = Date.parse(response.headers.get('date') ?? '');
-      if (stamp) serverTime.emit({ least: stamp - Date.now(), most: stamp + SECOND - sentAt });
+      noteServerTime(response, sentAt);
       return { response, text: await response.text() };
     } catch {
       // On phones an aborted fetch rejects like any other, so only the signal tells them apart.
