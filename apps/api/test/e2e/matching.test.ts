@@ -23,6 +23,15 @@ describe.each([
     ).toEqual([[10, 11]]);
   });
 
+  test('one name in two rarities that both lists know goes to the curator', async () => {
+    const joined = await readBoth({
+      a: '1,Cowboy,,rare,10\n2,Laser,,vintage,7\n3,Seer,,godly,3',
+      b: '1,Cowboy,,vintage,4\n2,Cane,,rare,9\n3,Seer,,tier 1,3',
+    });
+    expect(joined.filter((figures) => figures.length > 1)).toEqual([[3, 3]]);
+    expect((await unmatched())[0]).toMatchObject({ status: 'ambiguous', name: 'Cowboy' });
+  });
+
   test('category tells equal names apart', async () => {
     await readBoth({ a: '1,Candy,Pet Wear,,10\n2,Candy,Toy,,500', b: '1,Candy,toys,,510' });
     expect(Object.values(await prices()).sort()).toEqual([[10], [500, 510]]);

@@ -1,6 +1,6 @@
 import { HOUR } from '@evenhand/contracts';
 
-export const REPORT_WINDOW = 48 * HOUR;
+const REPORT_WINDOW = 48 * HOUR;
 const FAILS_TO_EXPIRE = 5;
 const WORKS_TO_REVIVE = 3;
 /** Past this many, recent reports are kept by the hour, so that a report's cost has a bound. */

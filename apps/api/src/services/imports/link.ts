@@ -31,6 +31,7 @@ export function linkEntries(
   // A list that already has a record for a family means something else by a second one.
   const mayBe = (record: ListRecord, { number }: FamilyRow) =>
     !taken.has(number) && !formerly.get(number)?.every((old) => contradict(old, record));
+  const rarityClashes = rarityClashTest(entries, book);
 
   for (const [key, namesakes] of groupBy(entries, ({ record }) => record.key)) {
     if (!namesakes.some(isOpen)) continue;
@@ -42,7 +43,7 @@ export function linkEntries(
     for (const thing of things) {
       const candidates = candidatesFor(thing);
       const family = isUnique ? candidates[0] : mutualBest(thing, things, candidates, book);
-      if (!family) continue;
+      if (!family || rarityClashes(thing[0].record, family)) continue;
       taken.add(family.number);
       link(thing, family.number);
     }
@@ -50,6 +51,19 @@ export function linkEntries(
       if (isOpen(thing[0])) settleUnmatched(thing, candidatesFor(thing), book);
     }
   }
+}
+
+/**
+ * Lists have their own words for rarities. But where the list and the game both use both words,
+ * a vintage Cowboy and a rare one may well be two things.
+ */
+function rarityClashTest(entries: readonly Entry[], book: FamilyBook) {
+  const words = new Set(entries.map(({ record }) => record.rarity));
+  const listUses = new Set([...words].map(traitKey));
+  return ({ rarity }: Traits, family: Traits): boolean =>
+    contradict({ rarity }, family) &&
+    listUses.has(traitKey(family.rarity)) &&
+    Boolean(book.spelling('rarity', rarity));
 }
 
 function link(thing: Thing, familyNumber: number): void {
