@@ -2,6 +2,7 @@ import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http
 import { ERROR_STATUS, SECOND, type ErrorReply } from '@evenhand/contracts';
 import type { Logger } from 'pino';
 import { toNodeHandler } from 'srvx/node';
+import type { ReplyCache } from './plugins/reply-cache';
 
 const SLOW = SECOND;
 const BAD_ADDRESS: ErrorReply = { error: { code: 'invalid', message: 'That is not an address.' } };
@@ -9,11 +10,11 @@ const BAD_ADDRESS: ErrorReply = { error: { code: 'invalid', message: 'That is no
 type Fetch = (request: Request) => Response | Promise<Response>;
 
 /** Hands Node's requests to the app, and logs them. */
-export function createListener(fetch: Fetch, log: Logger): RequestListener {
+export function createListener(fetch: Fetch, cache: ReplyCache, log: Logger): RequestListener {
   const handle = toNodeHandler(fetch) as (
     ...exchange: Parameters<RequestListener>
   ) => Promise<void>;
-  return async (request, reply) => {
+  async function serve(request: IncomingMessage, reply: ServerResponse): Promise<void> {
     const start = performance.now();
     try {
       await handle(request, reply);
@@ -21,6 +22,10 @@ export function createListener(fetch: Fetch, log: Logger): RequestListener {
       refuse(reply, err, log);
     }
     logRequest(log, request, reply.statusCode, performance.now() - start);
+  }
+  return (request, reply) => {
+    if (cache.repeat(request, reply)) logRequest(log, request, reply.statusCode, 0);
+    else void serve(request, reply);
   };
 }
 

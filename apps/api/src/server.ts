@@ -18,7 +18,7 @@ const DRAIN_TIME = 10 * SECOND;
 /** Serves the API. `stop` lets the requests under way finish. */
 export async function startServer(ctx: Context) {
   const cache = await createReplyCache(ctx);
-  const listener = createListener(buildApp(ctx, cache).fetch, ctx.log);
+  const listener = createListener(buildApp(ctx, cache).fetch, cache, ctx.log);
   // The adapter's own `listen` hides a port that is taken, and exits by itself on a signal.
   const server = createServer(TIME_LIMITS, listener).listen(ctx.env.PORT, ctx.env.HOST);
   await once(server, 'listening').catch((error: Error) => {

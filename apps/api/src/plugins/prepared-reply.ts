@@ -26,11 +26,14 @@ export async function prepareReply(body: unknown, lasting: boolean): Promise<Pre
   return { identity, br, gzip: gzipped, tag: `"${hash('sha1', identity, 'base64url')}"` };
 }
 
+export const isUnchanged = ({ tag }: PreparedReply, ifNoneMatch?: string | null): boolean =>
+  ifNoneMatch?.includes(tag) ?? false;
+
 export function sendReply(reply: PreparedReply, request: Request, set: Exchange['set']) {
   set.headers.etag = `W/${reply.tag}`;
   set.headers['cache-control'] = 'no-cache';
   set.headers.vary = 'Origin, Accept-Encoding';
-  if (request.headers.get('if-none-match')?.includes(reply.tag)) {
+  if (isUnchanged(reply, request.headers.get('if-none-match'))) {
     set.status = 304;
     return undefined;
   }
@@ -41,17 +44,8 @@ export function sendReply(reply: PreparedReply, request: Request, set: Exchange[
   return reply[encoding];
 }
 
-/** Clients send only a handful of different headers, so each is negotiated once. */
-const chosen = new Map<string, Encoding>();
-
 function chooseEncoding(accepted: string): Encoding {
-  let encoding = chosen.get(accepted);
-  if (!encoding) {
-    const allowed = new Negotiator({ headers: { 'accept-encoding': accepted } }).encodings([
-      ...ENCODINGS,
-    ]);
-    encoding = ENCODINGS.find((candidate) => allowed.includes(candidate)) ?? 'identity';
-    if (chosen.size < 100) chosen.set(accepted, encoding);
-  }
-  return encoding;
+  const negotiator = new Negotiator({ headers: { 'accept-encoding': accepted } });
+  const allowed = negotiator.encodings([...ENCODINGS]);
+  return ENCODINGS.find((candidate) => allowed.includes(candidate)) ?? 'identity';
 }

@@ -3,6 +3,7 @@ import type { Context as Exchange } from 'elysia';
 import type { Context } from '../context';
 import { changeTag, followChanges, type Topic } from '../db/changes';
 import { prepareReply, sendReply, type PreparedReply } from './prepared-reply';
+import { createReplay } from './replay';
 
 /** Bounds how long a change that nobody announced, such as one made in SQL, goes unseen. */
 const LONGEST_KEEP = 5 * MINUTE;
@@ -24,6 +25,12 @@ interface Entry {
 /** Keeps the replies that are the same for everyone, until `announceChange` outdates them. */
 export async function createReplyCache({ env, log, now }: Context) {
   const entries = new Map<string, Entry>();
+  const replay = createReplay((tag) => current(tag)?.reply, now);
+
+  function current(tag: string): Entry | undefined {
+    const kept = entries.get(tag);
+    return kept && now() < kept.validUntil ? kept : undefined;
+  }
 
   function outdate(tag: string): void {
     const entry = entries.get(tag);
@@ -70,12 +77,17 @@ export async function createReplyCache({ env, log, now }: Context) {
     /** For a route's own write, so that its next read does not race the announcement. */
     forget,
     close: changes.close,
+    repeat: replay.repeat,
     /** `tag` is `changeTag(…)` or `ALL_GAMES`. Callers that arrive together share one build. */
     send(tag: string, request: Request, set: Exchange['set'], build: Build) {
-      const kept = entries.get(tag);
-      const { reply, pending } = kept && now() < kept.validUntil ? kept : start(tag, build);
-      if (reply) return sendReply(reply, request, set);
-      return pending.then((built) => sendReply(built, request, set));
+      function answer(reply: PreparedReply) {
+        const body = sendReply(reply, request, set);
+        replay.note(tag, reply, request, set, body);
+        return body;
+      }
+      const { reply, pending } = current(tag) ?? start(tag, build);
+      // One that waited for a build is not noted, as its Date is from before the wait.
+      return reply ? answer(reply) : pending.then((built) => sendReply(built, request, set));
     },
   };
 }

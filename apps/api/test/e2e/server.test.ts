@@ -51,6 +51,28 @@ test('the OpenAPI document describes every JSON route', async () => {
   }
 });
 
+test('a repeated answer is the one that the app gives to that way of asking', async () => {
+  const asked = async (path, headers) => {
+    const reply = await service.get(path, headers);
+    return { ...reply, headers: Object.fromEntries(reply.headers) };
+  };
+  const { etag } = (await asked('/games')).headers;
+  const ways = [
+    {},
+    { origin: 'https://app.example' },
+    { origin: 'https://other.example' },
+    { 'accept-encoding': 'br' },
+    { 'accept-encoding': 'identity' },
+    { 'if-none-match': etag },
+    { 'if-none-match': '"older"' },
+  ];
+  for (const headers of [...ways, ...ways, ...ways]) {
+    // An address with a query always goes through the app.
+    expect(await asked('/games', headers)).toEqual(await asked('/games?again', headers));
+    service.clock.now += 100;
+  }
+});
+
 test('a burst of changes costs one more build of a reply, which sees them all', async () => {
   const cache = await createReplyCache(service.ctx);
   const read = [];

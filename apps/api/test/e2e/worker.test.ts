@@ -87,6 +87,16 @@ test('several workers read a list once, even when it is planned again mid-read',
   expect(await query('select id from imports')).toHaveLength(1);
 });
 
+test('a read that another worker has overtaken imports nothing', async () => {
+  const request = nextRequest();
+  const reading = t.sources('read');
+  const reply = await request;
+  await query('update sources set last_attempt_at = now()');
+  reply.end(priceSheet(100));
+  expect(await reading).toMatchObject([{ status: 'skipped' }]);
+  expect(await query('select id from imports')).toEqual([]);
+});
+
 test('a worker killed mid-import loses and doubles nothing, and SIGTERM drains the next', async () => {
   t.clock.now = Date.now() - 2 * HOUR;
   await t.sources('read');
