@@ -46,7 +46,7 @@ export function HoldingList({ catalogue, kind, holdings }: HoldingListProps) {
     ({ item }: { item: PricedHolding }) => (
       <HoldingRow holding={item} now={now} onEdit={setEditingId} onRemove={edits.remove} />
     ),
-    [now, edits],
+    [now, edits, setEditingId],
   );
 
   const total = (
