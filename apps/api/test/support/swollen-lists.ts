@@ -63,6 +63,7 @@ const BY_READER = {
   'values-sheet': {
     rows: () => `name,value\n${filled('a,1\n')}`,
     cells: () => `name,value\n${filled(`a,1,2${','.repeat(250)}\n`)}`,
+    quotes: () => `name,value\n${filled(`${', "'.repeat(10_000)}\n`)}`,
     'spaced quotes': () => `name,value\n "\n${filled(`,${' '.repeat(40_000)}\n`)}`,
     comment: () => `//${filled('\n')}x`,
     key: () => `[{"${filled('\u0301\u0316')}":1}]`,

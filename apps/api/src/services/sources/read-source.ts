@@ -8,7 +8,7 @@ import type { Page } from '../../upstream/http/client';
 import { changeGame } from '../games';
 import { fetchList, type FetchOptions } from './fetch-list';
 import { importPages } from './import-pages';
-import { withReadLocks, type ReadLocks } from './read-locks';
+import { withReadLocks } from './read-locks';
 
 export interface ReadOutcome {
   sourceId: string;
