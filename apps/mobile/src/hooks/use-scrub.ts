@@ -5,11 +5,11 @@ import { onKeys } from '@/lib/keys';
 
 const WEEK = 7;
 
-/** Picks one of `days` equal columns by touch, mouse, keys or screen reader. It rests on the last. */
-export function useScrub(days: number, width: number) {
+/** Picks one of `days` equal columns by touch, mouse, keys or screen reader. */
+export function useScrub(days: number, width: number, restsOn: number) {
   const [picked, setPicked] = useState<number | null>(null);
   const last = days - 1;
-  const day = Math.min(picked ?? last, last);
+  const day = Math.min(picked ?? restsOn, last);
 
   function pick(wanted: number) {
     const next = Math.max(0, Math.min(wanted, last));

@@ -61,8 +61,8 @@ test.each([
   [ITEMS.otter, /FAIR\+3\+3\.0%.*within normal margin/, /103/],
   [ITEMS.wolf, /UNCERTAIN.*−20.*LOSS.*\+20.*WIN/, /80–120.*Disputed/],
   [ITEMS.egg, /UNCERTAINMystery Egg has no price/, /No price/],
-  [ITEMS.tortoise, /LOSSOld prices/, /30 h agoOld/],
-  [ITEMS.owl, /WIN\+50/, /Falling: −16\.7% in a week/],
+  [ITEMS.tortoise, /LOSSOld prices/, /Old · 30 h ago/],
+  [ITEMS.owl, /WIN\+50/, /−16\.7% in a week/],
   [ITEMS.mergedFox, /FAIR0/, /Amber Fox/],
   ['pet-park_999', /UNCERTAINUnknown item has no price/, /Unknown item/],
 ])('a fox for %s', async (itemId, reading, line) => {

@@ -41,9 +41,9 @@ export const CodeCard = memo(function CodeCard({ code: listed, now, picked }: Co
   return (
     <Card
       testID="code-card"
-      className={cn('grow gap-3', !active && 'bg-page', picked && 'border-ink')}
+      className={cn('grow p-0', !active && 'bg-page', picked && 'border-ink')}
     >
-      <View className="grow gap-1">
+      <View className="grow gap-0.5 px-4 pt-3.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
           <Text
             selectable
@@ -65,7 +65,8 @@ export const CodeCard = memo(function CodeCard({ code: listed, now, picked }: Co
         label="Copy"
         aria-label={`Copy ${code}`}
         icon={CopyIcon}
-        variant={active ? 'primary' : 'outline'}
+        variant={active ? 'tonal' : 'ghost'}
+        className="rounded-t-none rounded-b-card border-t border-line web:-outline-offset-2"
         onPress={copy}
       />
     </Card>
@@ -81,7 +82,7 @@ function TrackRecord({ code, now }: Omit<CodeCardProps, 'picked'>) {
   const format = useFormat();
   const { worksCount, failsCount, lastWorkedAt, firstSeenAt } = code;
   return (
-    <View className="gap-1 border-t border-line/60 pt-3">
+    <View className="gap-0.5 px-4 py-3">
       <View className="flex-row flex-wrap gap-x-4">
         <Text variant="small" mono tone={worksCount > 0 ? 'gain' : 'muted'}>
           {`${format.short(worksCount)} worked`}

@@ -7,7 +7,7 @@ export function CurveLegend({ layout: { marks, bars, gaps } }: { layout: CurveLa
   const banded = marks.some(({ y, spread }) => y !== null && spread && spread.top < spread.bottom);
   const keys = [
     { shown: banded, label: "Lists' range", swatch: 'h-2.5 w-4 bg-ink/15' },
-    { shown: bars.length > 0, label: 'No agreed price', swatch: 'h-3 w-1 bg-loss' },
+    { shown: bars.length > 0, label: 'No agreed price', swatch: 'h-3 w-1 bg-faded' },
     {
       shown: gaps.length > 0,
       label: 'Gap: no reading',

@@ -30,7 +30,7 @@ interface CurvePlotProps {
 }
 
 export function CurvePlot({ layout, day, scrubbing }: CurvePlotProps) {
-  const { ink, muted, faded, line, loss, page } = usePalette();
+  const { ink, muted, faded, line, page } = usePalette();
   const { width, height, column, levels, lines, dots, bars, gaps, marks } = layout;
   const barWidth = Math.min(column / 2, 4);
   const read = marks[day];
@@ -59,9 +59,8 @@ export function CurvePlot({ layout, day, scrubbing }: CurvePlotProps) {
           key={bar.day}
           testID="curve-bar"
           d={spreadPath(bar)}
-          stroke={loss}
+          stroke={bar === read ? ink : faded}
           strokeWidth={barWidth}
-          opacity={bar === read ? 1 : 0.7}
         />
       ))}
       {lines.map((run, at) => (

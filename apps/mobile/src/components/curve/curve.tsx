@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { useScrub } from '@/hooks/use-scrub';
-import { layOutCurve, type CurvePoint } from '@/lib/curve';
+import { isMeasured, layOutCurve, type CurvePoint } from '@/lib/curve';
 import { describeCurve, describeDay } from '@/lib/curve-words';
 import { CurveLegend } from './curve-legend';
 import { CurvePlot } from './curve-plot';
@@ -24,7 +24,8 @@ interface CurveProps {
 export function Curve({ points, label, height = 160 }: CurveProps) {
   const format = useFormat();
   const [width, setWidth] = useState(0);
-  const { day, scrubbing, handlers } = useScrub(points.length, width);
+  const latest = points.map(isMeasured).lastIndexOf(true);
+  const { day, scrubbing, handlers } = useScrub(points.length, width, latest);
   const layout = layOutCurve(points, width, height);
   const point = points[day];
   if (!layout || !point) return <CurveNotice text="Nothing was measured on these days." />;

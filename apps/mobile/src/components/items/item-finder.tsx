@@ -3,7 +3,7 @@ import { useCallback, useRef } from 'react';
 import { View, type TextInput } from 'react-native';
 import { SearchField } from '@/components/ui/search-field';
 import { useNow } from '@/hooks/use-now';
-import { useSlashKey } from '@/hooks/use-slash-key';
+import { useShortcut } from '@/hooks/use-shortcut';
 import { arrowKeys } from './arrow-keys';
 import { ItemList } from './item-list';
 import { isFamilyRow, itemOfRow } from './rows';
@@ -36,7 +36,7 @@ export function ItemFinder({ catalogue, purpose, onPick, inView, ...marks }: Ite
     [typesOn, notePick, onPick],
   );
   const activeRow = typed.rows[typed.active];
-  useSlashKey(() => field.current?.focus(), inView);
+  useShortcut('search', () => field.current?.focus(), inView);
 
   return (
     <View className="flex-1">

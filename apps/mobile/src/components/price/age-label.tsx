@@ -12,7 +12,7 @@ export function AgeLabel({ measuredAt, now }: { measuredAt: string | null; now: 
   return (
     <View className="max-w-full flex-row items-center gap-1">
       {age === 'old' && <Icon icon={WarningIcon} size={12} tone="faded" weight="bold" />}
-      <Text variant="caption" tone={age === 'old' ? 'faded' : 'muted'} className="shrink">
+      <Text variant="caption" tone={age === 'aging' ? 'muted' : 'faded'} className="shrink">
         {age === 'fresh' ? ago : `${age} · ${ago}`}
       </Text>
     </View>

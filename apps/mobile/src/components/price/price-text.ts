@@ -8,6 +8,9 @@ const AGE_TONES: Record<Age, Tone> = { fresh: 'ink', aging: 'muted', old: 'faded
 export const ageTone = (measuredAt: string | null, now: number): Tone =>
   measuredAt ? AGE_TONES[ageOf(measuredAt, now)] : 'muted';
 
+export const isOld = (measuredAt: string | null, now: number): boolean =>
+  measuredAt !== null && ageOf(measuredAt, now) === 'old';
+
 /** The consensus, else the lists' range, else "No price". */
 export function priceText(
   { consensus, low, high }: Pick<ItemValue, 'consensus' | 'low' | 'high'>,

@@ -10,9 +10,11 @@ export function TabBar(props: BottomTabBarProps) {
   return (
     <View
       role="navigation"
-      className="absolute inset-x-0 items-center px-2"
-      style={{ bottom: useTabBarLift() }}
+      className="absolute inset-x-0 bottom-0 z-10 items-center px-2"
+      style={{ paddingBottom: useTabBarLift() }}
     >
+      {/* Rows pass behind the bar's top edge, and do not come out again around it. */}
+      <View className="absolute inset-x-0 top-2.5 bottom-0 bg-page" />
       <View
         role="tablist"
         className="w-full max-w-sheet flex-row overflow-hidden rounded-card border border-line bg-raised"

@@ -5,7 +5,7 @@ import { toast } from '@/components/ui/toast';
 import type { BellOutlook, Bells } from '@/hooks/use-bells';
 
 const OUTLOOKS: Record<BellOutlook, string> = {
-  rings: 'Bell set. It rings when this is in stock and about to leave.',
+  rings: 'Bell set. It rings before this leaves the shop.',
   denied: "Bell set, but it can't ring until you allow notifications.",
   'switched-off': "Bell set, but it can't ring until you switch bells on in Settings.",
 };

@@ -22,7 +22,7 @@ export function StockCard({ ware, catalogue, currency, bells, now }: WareProps<S
       <View className="grow gap-0.5">
         <Text bold>{name}</Text>
         {price !== null && <ShopPrice price={price} currency={currency} />}
-        {value?.disputed && <Badge label="Disputed value" tone="loss" className="mt-1" />}
+        {value?.disputed && <Badge label="Disputed" tone="loss" className="mt-1" />}
       </View>
       <View className="min-h-17 gap-0.5 border-t border-line/60 pt-2">
         <Text variant="label" tone="muted">

@@ -30,6 +30,7 @@ export const HoldingRow = memo(function HoldingRow({
   const { itemId, item, quantity, value } = holding;
   const name = holdingName(holding);
   const worth = worthOf(holding);
+  const count = format.full(quantity);
 
   return (
     <SwipeToDelete id={itemId} onDelete={() => onRemove(holding)}>
@@ -43,12 +44,12 @@ export const HoldingRow = memo(function HoldingRow({
         detail={
           <View className="flex-row flex-wrap items-center gap-x-2.5">
             <Text variant="caption" mono tone="muted" className="max-w-full">
-              {worth && quantity > 1 ? `${priceText(value, format)} ` : ''}×{format.full(quantity)}
+              {worth && quantity > 1 ? `${count} × ${priceText(value, format)}` : `×${count}`}
             </Text>
             {worth && <ChangeText variant="caption" pct={value.changeTodayPct} />}
             {value.disputed && (
               <Text variant="caption" tone="loss">
-                disputed
+                Disputed
               </Text>
             )}
           </View>

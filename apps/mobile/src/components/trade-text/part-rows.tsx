@@ -8,10 +8,13 @@ import {
 } from '@evenhand/contracts';
 import { View } from 'react-native';
 import { ItemTile } from '@/components/price/item-tile';
+import { priceText } from '@/components/price/price-text';
 import { Chip } from '@/components/ui/chip';
 import { ListRow } from '@/components/ui/list-row';
 import { Note } from '@/components/ui/note';
 import { Text } from '@/components/ui/text';
+import { useFormat } from '@/hooks/use-format';
+import { useNow } from '@/hooks/use-now';
 
 const counted = (item: Item, quantity: number) =>
   quantity === 1 ? qualifiedName(item) : `${qualifiedName(item)} ×${quantity}`;
@@ -41,11 +44,17 @@ export function MatchedRow({ part, catalogue }: MatchedRowProps) {
 
 interface ChoiceRowProps {
   part: ChoicePart;
+  catalogue: Catalogue;
   answer: Item | undefined;
   onAnswer: (item: Item) => void;
 }
 
-export function ChoiceRow({ part, answer, onAnswer }: ChoiceRowProps) {
+export function ChoiceRow({ part, catalogue, answer, onAnswer }: ChoiceRowProps) {
+  const format = useFormat();
+  const now = useNow();
+  // Namesakes may differ in nothing that a trader knows but their price.
+  const hint = ({ id, qualifier }: Item) =>
+    qualifier ? ` · ${priceText(catalogue.value(id, now), format)}` : '';
   const question = part.items.length > 1 ? `Which is “${part.text}”?` : `Is “${part.text}” this?`;
   return (
     <View className="gap-1 border-b border-line/60 px-4 pt-3 pb-2">
@@ -56,7 +65,7 @@ export function ChoiceRow({ part, answer, onAnswer }: ChoiceRowProps) {
         {part.items.map((item) => (
           <Chip
             key={item.id}
-            label={counted(item, part.quantity)}
+            label={counted(item, part.quantity) + hint(item)}
             selected={item.id === answer?.id}
             onPress={() => onAnswer(item)}
           />

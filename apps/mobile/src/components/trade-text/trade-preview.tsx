@@ -31,7 +31,12 @@ export function TradePreview({ catalogue, read, answered, onAnswer }: TradePrevi
     const matched = part?.kind === 'item' ? part : undefined;
     if (asked?.kind === 'choice') {
       return (
-        <ChoiceRow part={asked} answer={matched?.item} onAnswer={(item) => onAnswer(at, item)} />
+        <ChoiceRow
+          part={asked}
+          catalogue={catalogue}
+          answer={matched?.item}
+          onAnswer={(item) => onAnswer(at, item)}
+        />
       );
     }
     if (!matched) return null;

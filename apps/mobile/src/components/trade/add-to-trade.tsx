@@ -39,7 +39,7 @@ export function AddToTrade({ item }: { item: Item }) {
             label={label}
             aria-label={`Add to ${label}`}
             icon={PlusIcon}
-            className="min-w-32 flex-1 px-2"
+            className="min-w-[8rem] flex-1 px-2"
             onPress={() => add(side)}
           />
         );

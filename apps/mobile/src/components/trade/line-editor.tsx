@@ -79,7 +79,7 @@ export function LineEditor({ edit, catalogue, now, onEdit, onDone }: LineEditorP
       )}
       <View className="flex-row flex-wrap gap-2">
         <Button label="Remove" variant="outline" onPress={remove} />
-        {item && <Button label="Details" variant="outline" onPress={showDetails} />}
+        {item && <Button label="View item" variant="outline" onPress={showDetails} />}
         <Button label="Done" className="grow" onPress={onDone} />
       </View>
     </>

@@ -1,19 +1,16 @@
 import { formLabel, weeklyFall, type Catalogue, type TradeLine } from '@evenhand/contracts';
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AgeLabel } from '@/components/price/age-label';
 import { ItemTile } from '@/components/price/item-tile';
-import { ageTone, priceText } from '@/components/price/price-text';
+import { ageTone, isOld, priceText } from '@/components/price/price-text';
 import { ValueBadges } from '@/components/price/value-badges';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useFormat } from '@/hooks/use-format';
 import { useWide } from '@/hooks/use-wide';
-import { cn } from '@/lib/cn';
 import type { OpenSheet } from './types';
 import { itemName } from './words';
-
-const LARGE_TEXT = 1.3;
 
 interface LineRowProps {
   line: TradeLine;
@@ -25,7 +22,6 @@ interface LineRowProps {
 export const LineRow = memo(function LineRow({ line, catalogue, now, onOpen }: LineRowProps) {
   const format = useFormat();
   const wide = useWide();
-  const beside = useWindowDimensions().fontScale < LARGE_TEXT;
   const { itemId, quantity } = line;
   const item = catalogue.item(itemId);
   const value = catalogue.value(itemId, now);
@@ -37,15 +33,11 @@ export const LineRow = memo(function LineRow({ line, catalogue, now, onOpen }: L
   return (
     <Touchable
       testID="trade-line"
-      // Large text takes the column's whole width, beneath the tile.
-      className={cn(
-        'gap-2 border-b border-line/60 py-2.5 lg:gap-3',
-        beside && 'flex-row flex-wrap',
-      )}
+      className="flex-row gap-2 border-b border-line/60 py-2.5 lg:gap-3"
       onPress={() => onOpen({ kind: 'line', line })}
     >
-      <ItemTile name={name} imageUrl={item?.imageUrl} size={wide ? 48 : 32} />
-      <View className={cn('gap-0.5', beside && 'shrink grow basis-[5.5rem]')}>
+      <ItemTile name={name} imageUrl={item?.imageUrl} size={wide ? 48 : 36} />
+      <View className="flex-1 justify-center gap-0.5">
         {detail ? (
           <Text variant="caption" tone="muted">
             {detail}
@@ -54,17 +46,19 @@ export const LineRow = memo(function LineRow({ line, catalogue, now, onOpen }: L
         <Text variant="small" bold numberOfLines={3}>
           {name}
         </Text>
-        {value.status !== 'unpriced' || quantity > 1 ? (
-          <Text variant="small" mono tone={ageTone(value.measuredAt, now)}>
-            {quantity > 1 && `${quantity} × `}
-            {value.status === 'unpriced' ? '?' : priceText(value, format)}
-          </Text>
-        ) : null}
-        <AgeLabel measuredAt={value.measuredAt} now={now} />
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          {value.status !== 'unpriced' || quantity > 1 ? (
+            <Text variant="small" mono tone={ageTone(value.measuredAt, now)} className="max-w-full">
+              {quantity > 1 && `${quantity} × `}
+              {value.status === 'unpriced' ? '?' : priceText(value, format)}
+            </Text>
+          ) : null}
+          {!isOld(value.measuredAt, now) && <AgeLabel measuredAt={value.measuredAt} now={now} />}
+        </View>
         <ValueBadges value={value} now={now} />
         {fall !== null && (
           <Text variant="caption" tone="loss">
-            Falling: {format.percent(fall)} in a week
+            {format.percent(fall)} in a week
           </Text>
         )}
       </View>

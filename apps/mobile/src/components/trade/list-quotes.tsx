@@ -20,7 +20,7 @@ export function ListQuotes({ itemId, catalogue, now }: ListQuotesProps) {
     <View className="gap-1">
       {sources.map(({ sourceId, sourceName, copyOf, demand, value, measuredAt }) => (
         <View key={sourceId} accessible className="flex-row flex-wrap items-center gap-x-3">
-          <Text variant="small" tone="muted" className="min-w-24 flex-1">
+          <Text variant="small" tone="muted" className="min-w-[6rem] flex-1">
             {sourceName}
             {copyOf ? ' · a copy, not counted' : ''}
             {demand ? ` · demand ${demand}` : ''}

@@ -1,16 +1,17 @@
-import { judgeTrade, TRADE_SIDES, type Catalogue } from '@evenhand/contracts';
+import { judgeTrade, type Catalogue } from '@evenhand/contracts';
 import { useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
-import { View } from 'react-native';
+import { useMemo, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 import { useNow } from '@/hooks/use-now';
 import { useOpenSheet } from '@/hooks/use-open-sheet';
-import { useSlashKey } from '@/hooks/use-slash-key';
+import { useShortcut } from '@/hooks/use-shortcut';
 import { useTrade } from '@/hooks/use-trade';
 import { ListVerdicts } from './list-verdicts';
+import { PriceOrigin } from './price-origin';
 import { TradeActions } from './trade-actions';
-import { TradeColumn } from './trade-column';
 import { TradeLayout } from './trade-layout';
 import { TradeSheets } from './trade-sheets';
+import { TradeSides } from './trade-sides';
 import { TradeToolbar } from './trade-toolbar';
 import type { OpenSheet } from './types';
 import { VerdictCard } from './verdict-card';
@@ -21,39 +22,37 @@ export function TradeBoard({ catalogue }: { catalogue: Catalogue }) {
   const judgement = useMemo(() => judgeTrade(lines, catalogue, now), [lines, catalogue, now]);
   const [sheet, setSheet] = useOpenSheet<OpenSheet>();
   const focused = useIsFocused();
+  const scroller = useRef<ScrollView>(null);
   const prices = { catalogue, now };
 
   const nextSide = lines.some((line) => line.side === 'give') ? 'get' : 'give';
-  useSlashKey(() => setSheet({ kind: 'picker', side: nextSide }), focused && !sheet);
+  useShortcut('search', () => setSheet({ kind: 'picker', side: nextSide }), focused && !sheet);
 
+  const toolbar = (
+    <TradeToolbar gameId={catalogue.game.id} verdict={judgement?.verdict} onOpen={setSheet} />
+  );
   return (
     <>
       <TradeLayout
-        verdict={<VerdictCard judgement={judgement} {...prices} />}
-        details={
-          <>
-            {judgement && <ListVerdicts judgement={judgement} now={now} />}
-            <TradeToolbar
-              gameId={catalogue.game.id}
-              verdict={judgement?.verdict}
-              onOpen={setSheet}
-            />
-          </>
-        }
-        sides={
-          <View className="flex-row gap-4 lg:gap-8">
-            {TRADE_SIDES.map((side) => (
-              <TradeColumn key={side} side={side} {...prices} onOpen={setSheet} />
-            ))}
-          </View>
-        }
-        actions={
-          lines.length > 0 && (
+        ref={scroller}
+        verdict={<VerdictCard judgement={judgement} {...prices} foot={toolbar} />}
+        lists={judgement && <ListVerdicts judgement={judgement} now={now} />}
+        sides={<TradeSides next={nextSide} {...prices} onOpen={setSheet} />}
+        footer={
+          lines.length > 0 ? (
             <TradeActions catalogue={catalogue} judged={judgement !== null} onOpen={setSheet} />
+          ) : (
+            <PriceOrigin lists={catalogue.lists} />
           )
         }
       />
-      <TradeSheets sheet={sheet} onChange={setSheet} judgement={judgement} {...prices} />
+      <TradeSheets
+        sheet={sheet}
+        onChange={setSheet}
+        onNewTrade={() => scroller.current?.scrollTo({ y: 0, animated: false })}
+        judgement={judgement}
+        {...prices}
+      />
     </>
   );
 }

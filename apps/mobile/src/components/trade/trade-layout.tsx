@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useTabClearance } from '@/components/shell/clearance';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -10,12 +10,15 @@ const VERDICT_SHARE = 0.45;
 const FOOT = 16;
 
 /** The verdict's column on a wide screen, with its gutters. */
-export const VERDICT_WIDTH = 432;
+const VERDICT_WIDTH = 432;
 
-type TradeLayoutProps = Record<'verdict' | 'details' | 'sides' | 'actions', ReactNode>;
+interface TradeLayoutProps extends Record<'verdict' | 'lists' | 'sides' | 'footer', ReactNode> {
+  /** The view that scrolls the sides. */
+  ref: Ref<ScrollView>;
+}
 
 /** The verdict hangs from the top and the ad stands at the foot, so only the sides give way. */
-export function TradeLayout({ verdict, details, sides, actions }: TradeLayoutProps) {
+export function TradeLayout({ verdict, lists, sides, footer, ref }: TradeLayoutProps) {
   const { adSlot } = useRuntime();
   const { height } = useWindowDimensions();
   const wide = useWide();
@@ -36,23 +39,23 @@ export function TradeLayout({ verdict, details, sides, actions }: TradeLayoutPro
           <ScrollView style={{ flexGrow: 0, width: VERDICT_WIDTH }} contentContainerStyle={foot}>
             <View className="gap-3 px-4">
               {verdict}
-              {details}
-              {actions}
+              {lists}
+              {footer}
             </View>
           </ScrollView>
-          <ScrollView className="flex-1" contentContainerStyle={foot}>
+          <ScrollView ref={ref} className="flex-1" contentContainerStyle={foot}>
             <View className="px-4">{sides}</View>
           </ScrollView>
         </View>
       ) : (
         <>
-          {pinned && <View className="px-4 pb-2">{measured}</View>}
-          <ScrollView className="flex-1" contentContainerStyle={foot}>
-            <View className="gap-3 px-4 pt-1">
+          {pinned && <View className="px-4">{measured}</View>}
+          <ScrollView ref={ref} className="flex-1" contentContainerStyle={foot}>
+            <View className="gap-2 px-4 pt-3">
               {!pinned && measured}
-              {details}
+              {lists}
               {sides}
-              {actions}
+              {footer}
             </View>
           </ScrollView>
         </>

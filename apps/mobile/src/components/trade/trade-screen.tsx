@@ -25,13 +25,10 @@ function TradeSkeleton() {
       aria-label="Loading"
       className="gap-4 px-4 lg:flex-row lg:gap-8"
     >
-      <View className="gap-3 lg:w-100">
-        <Skeleton className="h-40 rounded-card" />
-        <Skeleton className="h-11" />
-      </View>
+      <Skeleton className="h-56 rounded-card lg:w-100" />
       <View className="flex-row gap-4 lg:flex-1">
-        <Skeleton className="h-36 flex-1" />
-        <Skeleton className="h-36 flex-1" />
+        <Skeleton className="h-52 flex-1" />
+        <Skeleton className="h-52 flex-1" />
       </View>
     </View>
   );

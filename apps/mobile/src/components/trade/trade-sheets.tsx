@@ -21,13 +21,15 @@ import { itemName, SIDE_NAMES } from './words';
 interface TradeSheetsProps {
   sheet: OpenSheet | null;
   onChange: (sheet: OpenSheet | null) => void;
+  onNewTrade: () => void;
   judgement: Judgement | null;
   catalogue: Catalogue;
   now: number;
 }
 
 /** All that is one tap away from Trade. One sheet is open at a time. */
-export function TradeSheets({ sheet, onChange, judgement, catalogue, now }: TradeSheetsProps) {
+export function TradeSheets(props: TradeSheetsProps) {
+  const { sheet, onChange, onNewTrade, judgement, catalogue, now } = props;
   const { lines, edit, replace } = useTrade(catalogue.game.id);
   const onClose = () => onChange(null);
   const shown = (kind: OpenSheet['kind']) => ({ open: sheet?.kind === kind, onClose });
@@ -39,6 +41,7 @@ export function TradeSheets({ sheet, onChange, judgement, catalogue, now }: Trad
   function fill(typed: TradeLine[]) {
     const undo = replace(typed);
     if (undo) toast('Trade replaced', { undo });
+    onNewTrade();
   }
 
   return (

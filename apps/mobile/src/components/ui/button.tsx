@@ -29,7 +29,7 @@ export function Button({
   const palette = usePalette();
   return (
     <Touchable
-      feedback={variant === 'primary' ? 'dim' : 'fill'}
+      feedback={variant === 'primary' || variant === 'tonal' ? 'dim' : 'fill'}
       disabled={disabled || busy}
       aria-busy={busy}
       className={cn(buttonVariants({ variant, size }), className)}

@@ -5,6 +5,7 @@ export const buttonVariants = cva('flex-row items-center justify-center rounded-
   variants: {
     variant: {
       primary: 'bg-action',
+      tonal: 'bg-pressed',
       outline: 'border border-line',
       ghost: '',
       danger: 'border border-loss',
@@ -21,6 +22,7 @@ export type ButtonVariant = NonNullable<VariantProps<typeof buttonVariants>['var
 
 export const BUTTON_TONES: Record<ButtonVariant, Tone> = {
   primary: 'on-action',
+  tonal: 'ink',
   outline: 'ink',
   ghost: 'ink',
   danger: 'loss',

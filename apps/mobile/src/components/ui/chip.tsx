@@ -24,7 +24,7 @@ export function Chip({ label, icon, selected, className, ...props }: ChipProps) 
     >
       <View
         className={cn(
-          'min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-control border px-3',
+          'min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-control border px-2.5',
           selected ? 'border-ink bg-raised' : 'border-line',
         )}
       >

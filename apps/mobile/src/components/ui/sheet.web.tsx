@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
+import { useFocusReturn } from '@/hooks/use-focus-return';
 import { useWide } from '@/hooks/use-wide';
 import { cn } from '@/lib/cn';
 import { SheetFooter, SheetHeader } from './sheet-parts';
@@ -18,7 +18,7 @@ function OpenSheet({ title, onClose, mode = 'fit', footer, children }: SheetProp
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose}>
       <View
-        className={cn('flex-1 items-center pt-6', wide ? 'justify-center pb-6' : 'justify-end')}
+        className={cn('flex-1 items-center', wide ? 'justify-center py-6' : 'justify-end pt-3')}
       >
         <div
           aria-hidden
@@ -43,16 +43,5 @@ function OpenSheet({ title, onClose, mode = 'fit', footer, children }: SheetProp
         </View>
       </View>
     </Modal>
-  );
-}
-
-/** Modal notes the opener too late when a field in the sheet takes focus as it mounts. */
-function useFocusReturn() {
-  const [opener] = useState(() => document.activeElement);
-  useEffect(
-    () => () => {
-      if (opener instanceof HTMLElement && document.activeElement === document.body) opener.focus();
-    },
-    [opener],
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 import { Toaster as WebToaster, toast } from 'sonner';
 
-const BETWEEN_HEADER_BUTTONS = { top: 4, left: 52, right: 52 };
+const OVER_HEADER = { top: 4, left: 0, right: 0 };
 
 export const toasts = {
   show: (card: ReactElement, duration: number) =>
@@ -13,7 +13,7 @@ export const toasts = {
 /** At the top, and outside the app's root so that an open sheet's backdrop cannot cover it. */
 export function Toaster() {
   return createPortal(
-    <WebToaster position="top-center" offset={12} mobileOffset={BETWEEN_HEADER_BUTTONS} />,
+    <WebToaster position="top-center" offset={12} mobileOffset={OVER_HEADER} />,
     document.body,
   );
 }

@@ -1,11 +1,18 @@
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
-/** Runs the action when `/` is pressed in a browser, unless it is being typed into a field. */
-export function useSlashKey(action: () => void, enabled = true): void {
+const SHORTCUTS = { search: { key: '/', command: false }, undo: { key: 'z', command: true } };
+
+/** Runs the action when the keys are pressed in a browser, unless they are typed into a field. */
+export function useShortcut(
+  name: keyof typeof SHORTCUTS,
+  action: () => void,
+  enabled = true,
+): void {
   const onKey = useEffectEvent((event: KeyboardEvent) => {
+    const { key, command } = SHORTCUTS[name];
     const typing = event.target instanceof Element && event.target.matches('input, textarea');
-    if (event.key !== '/' || typing || event.ctrlKey || event.metaKey) return;
+    if (typing || event.key !== key || (event.ctrlKey || event.metaKey) !== command) return;
     event.preventDefault();
     action();
   });
