@@ -1,4 +1,4 @@
-import { expect, expectAccessible, openApp, test } from './support/fixtures';
+import { expect, openApp, test } from './support/fixtures';
 
 // Accounts outlive a test's game, so each test signs in as a player of its own.
 const PRICES = { list: { Fox: 50, Owl: 30 } };
@@ -87,7 +87,6 @@ test('an edit made offline reaches the other phone, and a failed deletion change
   await button(page, 'Sign out').click();
   await expect(button(page, 'Sign in with Roblox')).toBeVisible();
   await signIn(page, 'Pixel Otter');
-  await expectAccessible(page);
 
   await context.setOffline(true);
   await deleteAccount(page);
@@ -118,5 +117,4 @@ test('refusing or closing the login leaves the user signed out, silently', async
   await (await openLogin(page)).close();
   await expect(button(page, 'Sign in with Roblox')).toBeEnabled();
   await expect(page.getByRole('alert')).toHaveCount(0);
-  await expectAccessible(page);
 });

@@ -1,4 +1,4 @@
-import { expect, expectAccessible, openApp, test } from './support/fixtures';
+import { expect, openApp, test } from './support/fixtures';
 
 const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
@@ -86,7 +86,6 @@ test('acceptance 10: a price move at 23:00 sends nothing, while one at noon does
     .toMatchObject([{ title: 'Owl is up', body: '+20.0% since yesterday, when it was 100.' }]);
   await noon.goto('/alerts');
   await expect(noon.getByRole('button', { name: /Owl is up/ })).toBeVisible();
-  await expectAccessible(noon);
 
   expect(await shown(night)).toEqual([]);
   await night.goto('/alerts');

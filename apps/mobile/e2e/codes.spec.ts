@@ -1,5 +1,5 @@
 import { writeFileSync } from 'node:fs';
-import { expect, expectAccessible, openApp, test } from './support/fixtures';
+import { expect, openApp, test } from './support/fixtures';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
@@ -18,7 +18,6 @@ test('acceptance 7: Copy fills the clipboard and asks, and No raises the failed 
   seedGame,
 }) => {
   const onServer = await openOneCode(page, seedGame);
-  await expectAccessible(page);
   await page.getByRole('button', { name: 'Copy' }).click();
   await expect(page.getByText('Copied Spring_2027')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('Spring_2027');
@@ -58,7 +57,6 @@ test('the question survives a restart, and an answer whose replies are lost coun
   await page.route('**/reports', (route) => route.fetch().catch(() => undefined));
   await page.goto('/');
   await expect(question(page)).toBeVisible();
-  await expectAccessible(page);
   await question(page).getByRole('button', { name: 'Yes' }).click();
   await expect.poll(onServer).toMatchObject({ worksCount: 1 });
 

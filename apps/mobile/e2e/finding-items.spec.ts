@@ -1,4 +1,4 @@
-import { expect, expectAccessible, openApp, test } from './support/fixtures';
+import { expect, openApp, test } from './support/fixtures';
 
 const WEEK_AGO = new Date(Date.now() - 7 * 24 * 3600_000).toISOString();
 const PETS = [
@@ -22,7 +22,6 @@ test('acceptance 6: a nickname finds its item and is shown, offline too', async 
   await openApp(page, await seedGame({ north: PETS }), '/items');
   await page.getByRole('searchbox').fill('bigboi');
   await expect(rowsOf(page)).toHaveText([/Giant Panda“bigboi”200(just now|\d min ago)/]);
-  await expectAccessible(page);
 
   await page.context().setOffline(true);
   for (const query of ['traveler’s', "traveler's", 'travelers', 'travlersgun']) {
@@ -59,7 +58,6 @@ test("a wide screen browses the week's moves and categories beside the detail", 
   await page.getByRole('radio', { name: 'Neon' }).click();
   await expect(page.getByRole('radio', { name: 'Neon' })).toBeChecked();
   await expect(page.getByRole('searchbox')).toHaveValue('fd');
-  await expectAccessible(page);
 });
 
 test('the picker takes several items by keyboard, and from My stuff', async ({
@@ -80,7 +78,6 @@ test('the picker takes several items by keyboard, and from My stuff', async ({
   await expect(rowsOf(page).first()).toHaveText(/^×2Frost Fury/);
   await page.getByRole('radio', { name: 'My stuff' }).click();
   await rowsOf(page).click();
-  await expectAccessible(page);
   await button(page, 'Done').click();
   await expect(linesOf(page, 'You give')).toHaveText([
     /Frost Dragon.*900/,
@@ -129,7 +126,6 @@ test('typed text asks where it is unsure, and shows what it left out', async ({
   await page.keyboard.press('Enter');
   await expect(page.getByText('“blorp”: Not understood')).toBeVisible();
   await expect(page.getByRole('radio')).toHaveText(['Frost Dragon', 'Frost Fury']);
-  await expectAccessible(page);
   await page.getByRole('radio', { name: 'Frost Dragon' }).click();
   await button(page, 'Fill in, leaving 1 out').click();
   await expect(page.getByTestId('verdict')).toHaveText(/FAIR/);

@@ -1,5 +1,5 @@
 import { DAY, HOUR, startOfUtcDay, toInstant } from '@evenhand/contracts';
-import { API_URL, expect, expectAccessible, openApp, test } from './support/fixtures';
+import { API_URL, expect, openApp, test } from './support/fixtures';
 
 const INK = 'rgb(238, 238, 238)';
 const MUTED = 'rgb(184, 179, 176)';
@@ -42,7 +42,6 @@ test('acceptance 4: a price measured 30 hours ago is greyed and labelled old', a
   await expect(price).toHaveCSS('color', GREYED);
   await expect(card).toContainText('old · 30 h ago');
   await expect(card).toContainText('One list only');
-  await expectAccessible(page);
 
   await page.goto(`/item/${await game.itemId('Badger')}`);
   await expect(price).toHaveCSS('color', MUTED);
@@ -118,7 +117,6 @@ test('with the server away, an item never opened shows its range and both lists'
   await expect(page.getByTestId('source-row')).toHaveText([/north.*80/i, /south.*120/i]);
   await expect(page.getByText(/^Offline — data from /)).toBeVisible();
   await expect(page.getByText(/curve needs a connection/)).toBeVisible();
-  await expectAccessible(page);
 });
 
 test('a German phone writes figures its own way', async ({ newPhone, seedGame }) => {

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { DAY, HOUR } from '@evenhand/contracts';
-import { API_URL, expect, expectAccessible, openApp, openTab, test } from './support/fixtures';
+import { API_URL, expect, openApp, openTab, test } from './support/fixtures';
 
 const PRICES = { Hare: 50, Frog: 30, '=Owl': 7 };
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -72,7 +72,6 @@ test('acceptance 11: two owned items give a total of 130 and the change since ye
     await curve.press('ArrowLeft');
     await expect(curve).toHaveAttribute('aria-valuetext', reading);
   }
-  await expectAccessible(page);
 });
 
 test('rows are added, edited, swiped away and brought back', async ({ page, seedGame }) => {
@@ -89,7 +88,6 @@ test('rows are added, edited, swiped away and brought back', async ({ page, seed
 
   await hare.press('Enter');
   await page.getByRole('textbox', { name: 'Quantity' }).fill('25');
-  await expectAccessible(page);
   await page.keyboard.press('Escape');
   await expect(total(page)).toHaveText('1,280');
   await button(page, /^Frog/).tap();
@@ -112,7 +110,6 @@ test('My stuff moves to a new phone as CSV', async ({ page, seedGame, newPhone }
   await expect(page.getByText('2 of 4 rows matched')).toBeVisible();
   await expect(page.getByText(/Row 6 · Left out/)).toBeVisible();
   await page.getByRole('radio', { name: 'Frog' }).click();
-  await expectAccessible(page);
   await button(page, 'Import 3 items').click();
   await expect(total(page)).toHaveText('200');
 

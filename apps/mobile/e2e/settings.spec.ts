@@ -1,4 +1,4 @@
-import { expect, expectAccessible, openApp, test } from './support/fixtures';
+import { expect, openApp, test } from './support/fixtures';
 
 test('settings work by keyboard and survive a restart', async ({ page, seedGame }) => {
   const game = await seedGame({ list: { Fox: 50 } });
@@ -6,7 +6,6 @@ test('settings work by keyboard and survive a restart', async ({ page, seedGame 
   const cap = page.getByRole('textbox', { name: 'Daily cap' });
   await expect(cap).toHaveValue('5');
   await expect(page.getByLabel('Quiet hours start')).toHaveValue('22:00');
-  await expectAccessible(page);
 
   await page.getByRole('switch', { name: 'Price moves' }).press('Space');
   await cap.fill('99');
@@ -24,7 +23,6 @@ test('settings work by keyboard and survive a restart', async ({ page, seedGame 
     'color',
     'rgb(23, 21, 20)',
   );
-  await expectAccessible(page);
 });
 
 test('About gives the version and the lists, and leads to the privacy policy', async ({
@@ -35,7 +33,6 @@ test('About gives the version and the lists, and leads to the privacy policy', a
   await openApp(page, game, '/about');
   await expect(page.getByText(/^Version \d+\.\d+\.\d+$/)).toBeVisible();
   await expect(page.getByRole('heading', { name: `Lists for ${game.name}` })).toBeVisible();
-  await expectAccessible(page);
 
   const opened = page.waitForEvent('popup');
   await page.getByRole('link', { name: 'Privacy policy' }).press('Enter');

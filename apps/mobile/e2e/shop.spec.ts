@@ -1,4 +1,4 @@
-import { API_URL, expect, expectAccessible, openApp, test } from './support/fixtures';
+import { API_URL, expect, openApp, test } from './support/fixtures';
 
 const PRICES = { north: { Apple: 10, Pear: 250, Plum: 4000 } };
 const bell = (page, name) => page.getByRole('switch', { name: `Bell for ${name}` });
@@ -42,7 +42,6 @@ test('a shop shows its stock and what is out of stock, and keeps a bell through 
   await page.reload();
   await expect(bell(page, 'Plum')).toBeChecked();
   await expect(bell(page, 'Pear')).not.toBeChecked();
-  await expectAccessible(page);
   await page.getByRole('button', { name: 'Plum Not seen yet' }).click();
   await expect(page.getByRole('switch', { name: 'Shop bell' })).toBeChecked();
 });

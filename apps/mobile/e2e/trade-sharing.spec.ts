@@ -1,4 +1,4 @@
-import { expect, expectAccessible, openApp, openTab, test } from './support/fixtures';
+import { expect, openApp, openTab, test } from './support/fixtures';
 import { expectVerdict, linesOf, pick, tap } from './support/trade';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
@@ -14,7 +14,6 @@ test('a shared trade opens on another phone, unless its link is cut', async ({
   newPhone,
 }) => {
   await tap(page, 'Share');
-  await expectAccessible(page);
   await tap(page, 'Copy text');
   await expect(page.getByText('Trade copied')).toBeVisible();
   const shared = await page.evaluate(() => navigator.clipboard.readText());

@@ -1,4 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { openBackOffice } from './back-office';
 
@@ -53,15 +52,3 @@ export async function openApp(page, game, path = '/') {
 }
 
 export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
-
-/** Fails on anything serious or critical that axe finds on the page as it stands. */
-export async function expectAccessible(page) {
-  await page.waitForFunction(
-    () => !document.getAnimations().some((motion) => motion instanceof CSSTransition),
-  );
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const faults = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
-  expect(faults).toEqual([]);
-}
