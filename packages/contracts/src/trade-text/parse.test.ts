@@ -119,6 +119,7 @@ describe('asks about', () => {
 describe('shows as unread', () => {
   test.each([
     ['owl + qwerty zxcv for crow', 'qwerty zxcv', 'Not understood'],
+    ['owl for crow + adds', 'adds', 'Name each item to have it counted'],
     ['owl for crow or goat', 'or', 'Not understood'],
     ['owl + 🦉 for crow', '🦉', 'Not understood'],
     ['owl for crow for goat', 'for', 'A trade has only two sides'],

@@ -17,6 +17,8 @@ const MOST_RUNS_ASKED_ABOUT = 2 * MAX_TRADE_LINES;
 export const VERDICT_PREFIX = 'Evenhand says';
 const VERDICT_LINE = new RegExp(`${VERDICT_PREFIX}.*`, 'g');
 const LINK = /(?:^|\s)\S{0,200}\/trade\?(\S*)/;
+/** Traders' word for small extras that they leave unnamed. */
+const ADDS = /^(?:(?:some|small|big|few) )?adds?[.\s]*$/i;
 
 interface Reader {
   catalogue: Catalogue;
@@ -63,6 +65,7 @@ function runParts(reader: Reader, { phrases, side, strayDivider }: Run, ask: boo
 function phrasePart(reader: Reader, phrase: Phrase, side: TradeSide, ask: boolean): TradeTextPart {
   const text = textOf(reader, phrase.tokens);
   if (!phrase.mention) {
+    if (ADDS.test(text)) return unread(text, 'Name each item to have it counted');
     return (ask && suggestion(reader, phrase.tokens, side)) || unread(text, 'Not understood');
   }
   const { items, quantity, fit } = phrase.mention;
