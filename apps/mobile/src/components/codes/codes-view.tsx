@@ -40,9 +40,9 @@ export function CodesView({ pickedId }: { pickedId?: string }) {
 
 function CodesSkeleton() {
   return (
-    <View accessible role="progressbar" aria-label="Loading" className="gap-2 px-4">
+    <View accessible role="progressbar" aria-label="Loading" className="gap-2 px-4 lg:flex-row">
       {[0, 1, 2].map((card) => (
-        <Card key={card} className="gap-3">
+        <Card key={card} className="gap-3 lg:flex-1">
           <Skeleton className="h-6 w-1/2" />
           <Skeleton className="w-3/4" />
           <Skeleton className="h-8" />

@@ -46,7 +46,7 @@ export const LineRow = memo(function LineRow({ line, catalogue, now, onOpen }: L
         <Text variant="small" bold numberOfLines={3}>
           {name}
         </Text>
-        <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           {value.status !== 'unpriced' || quantity > 1 ? (
             <Text variant="small" mono tone={ageTone(value.measuredAt, now)} className="max-w-full">
               {quantity > 1 && `${quantity} × `}
