@@ -23,7 +23,7 @@ function layered(root, layers, prefix) {
     },
   });
   return [
-    forbid(`${root}/{src/**,index.tsx}`, []),
+    forbid(`${root}/{src/**/*,index}.{ts,tsx}`, []),
     ...layers.slice(1).map((layer, at) =>
       forbid(`${root}/src/${layer}/**`, [
         {
