@@ -76,6 +76,26 @@ test('whatever is encoded is decoded unchanged', () => {
   );
 });
 
+test('a value that was asked for before is still right at any other time', () => {
+  const votes = [80, 30, 1].map((hours, at) => ({
+    sourceId: 'a',
+    value: 5 + at,
+    yesterday: 4,
+    measuredAt: hoursAgo(hours),
+  }));
+  const items = votes.map((vote, at) => ({ form: FORMS[at], prices: [vote] }));
+  const catalogue = throughTheWire([{ number: 1, name: 'Owl', items }]);
+  const moment = fc.tuple(fc.integer({ min: -100, max: 100 }), fc.integer({ min: -1, max: 1 }));
+  const holds = fc.property(moment, ([hours, ms]) => {
+    const now = hoursAgo(hours) + ms;
+    for (const { form, prices } of items) {
+      const id = makeItemId(catalogue.familyAt(0).id, form);
+      expect(catalogue.value(id, now)).toEqual(reconcile(id, prices, now));
+    }
+  });
+  fc.assert(holds, { seed: 1, numRuns: 1000 });
+});
+
 test('picture addresses come back whatever the name holds', () => {
   const pictures = [
     ['Frost Dragon', 'https://lists.test/pets/Frost%20Dragon.png'],

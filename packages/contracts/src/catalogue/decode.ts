@@ -6,6 +6,7 @@ import { fromImagePattern } from './image-pattern';
 import { readLayout, type Place } from './layout';
 import { readList } from './list-columns';
 import { priceLadder } from './price-ladder';
+import { valueMemory } from './value-memory';
 import type { CatalogueWire } from './wire';
 
 export function decodeCatalogue(wire: CatalogueWire): Catalogue {
@@ -17,11 +18,15 @@ export function decodeCatalogue(wire: CatalogueWire): Catalogue {
   const readers = wire.lists.map(readList);
   const voters = readers.filter(({ list }) => list.copyOf === null);
   const rowsBetween = priceLadder(voters, layout.rowCount);
+  const valuesAt = valueMemory(voters);
+  const items = new Map<number, Item>();
 
   const votesAt = (row: number): Vote[] =>
     voters.map((reader) => reader.voteAt(row)).filter((vote) => vote !== undefined);
 
-  function itemAt({ id, form, position, row }: Place): Item {
+  const itemAt = (place: Place) => remembered(items, place.row, () => buildItem(place));
+
+  function buildItem({ id, form, position, row }: Place): Item {
     const family = familyAt(position);
     return {
       id,
@@ -102,7 +107,9 @@ export function decodeCatalogue(wire: CatalogueWire): Catalogue {
     sources: (itemId) => withItem(itemId, sourcesAt) ?? [],
     value(itemId, now) {
       const place = layout.placeOf(itemId);
-      return reconcile(place?.id ?? itemId, place ? votesAt(place.row) : [], now);
+      if (!place) return reconcile(itemId, [], now);
+      const { id, row } = place;
+      return remembered(valuesAt(now), row, () => reconcile(id, votesAt(row), now));
     },
     worthAt,
     movedItemIds: () =>
@@ -111,6 +118,12 @@ export function decodeCatalogue(wire: CatalogueWire): Catalogue {
       for (const row of rowsBetween(low, high, now)) yield layout.idOfRow(row);
     },
   };
+}
+
+function remembered<T>(known: Map<number, T>, row: number, make: () => T): T {
+  let made = known.get(row);
+  if (made === undefined) known.set(row, (made = make()));
+  return made;
 }
 
 function readFamilies(
