@@ -2,6 +2,7 @@ import { MINUTE, SECOND } from '@evenhand/contracts';
 import { onlineManager, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { isFinal } from '@/ports/backend';
+import { useOnShow } from './use-on-show';
 import { useRuntime } from './use-runtime';
 
 /** After this long without an answer, the screen says that what it shows is saved data. */
@@ -23,6 +24,7 @@ export function useCached<Reply, T = Reply>(options: UseQueryOptions<Reply, Erro
   const { data, dataUpdatedAt, isError, isFetching, refetch } = useQuery({
     refetchInterval: ({ state }) =>
       state.error && !isFinal(state.error) ? RETRY_EVERY_MS : REFRESH_EVERY_MS,
+    subscribed: useOnShow(),
     ...options,
   });
   const online = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());

@@ -6,7 +6,8 @@ import { useUserData } from './use-user-data';
 
 /** Their item ids may since have been merged: `holdingsOf` resolves them. */
 export function useEntries(gameId: string | null | undefined, kind: EntryKind): InventoryEntry[] {
-  const inventory = useUserData((data) => data.inventory);
+  // Wrapped, so that thousands of entries are not compared one by one.
+  const { inventory } = useUserData(({ inventory }) => ({ inventory }));
   return useMemo(() => liveEntries(inventory, gameId ?? '', kind), [inventory, gameId, kind]);
 }
 

@@ -1,11 +1,15 @@
 import { useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { UserData } from '@/services/storage/schema';
+import { useOnShow } from './use-on-show';
 import { useRuntime } from './use-runtime';
 
-/** Redraws only when the selection changes, compared one level deep. */
+const ignoreChanges = () => () => {};
+
+/** Redraws only when the selection changes, compared one level deep, and the screen is on show. */
 export function useUserData<T>(selector: (data: UserData) => T): T {
   const { store } = useRuntime();
   const select = useShallow(selector);
-  return useSyncExternalStore(store.subscribe, () => select(store.get()));
+  const subscribe = useOnShow() ? store.subscribe : ignoreChanges;
+  return useSyncExternalStore(subscribe, () => select(store.get()));
 }

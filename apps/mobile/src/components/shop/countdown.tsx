@@ -1,19 +1,13 @@
 import { DAY, isRotating, MINUTE, SECOND, type ShopState } from '@evenhand/contracts';
-import { useIsFocused } from 'expo-router';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { formatCountdown, formatPeriod } from '@/lib/countdown';
 
-/** The only part of the screen that is redrawn each second, and only while it is on show. */
+/** The only part of the screen that is redrawn each second. */
 export function Countdown({ shop }: { shop: ShopState }) {
-  const step = useIsFocused() ? SECOND : MINUTE;
-  return <Dial key={step} shop={shop} step={step} />;
-}
-
-function Dial({ shop, step }: { shop: ShopState; step: number }) {
-  const now = useNow(step);
+  const now = useNow(SECOND);
   const format = useFormat();
   const { name, nextRotationAt, rotationMinutes } = shop;
   const left = Math.max(0, Date.parse(nextRotationAt) - now);
