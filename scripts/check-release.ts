@@ -3,8 +3,9 @@ import { join } from 'node:path';
 import { build } from 'esbuild';
 
 // Proves that what is released holds nothing from dev/ or test/. Run it after `npm run build`.
+// Given another export's folder it checks that one, and so fails on apps/mobile/dev/dist.
 
-const APP_EXPORT = 'apps/mobile/dist/_expo/static/js';
+const APP_EXPORT = join(process.argv[2] ?? 'apps/mobile/dist', '_expo/static/js');
 const SERVER_ENTRIES = ['index', 'worker', 'curator/index'].map(
   (name) => `apps/api/src/${name}.ts`,
 );
