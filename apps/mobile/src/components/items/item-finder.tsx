@@ -1,6 +1,7 @@
 import { MAX_QUERY_LENGTH, type Catalogue, type Item } from '@evenhand/contracts';
 import { useCallback, useRef } from 'react';
 import { View, type TextInput } from 'react-native';
+import { AfterPaint } from '@/components/ui/after-paint';
 import { SearchField } from '@/components/ui/search-field';
 import { useNow } from '@/hooks/use-now';
 import { useShortcut } from '@/hooks/use-shortcut';
@@ -52,15 +53,17 @@ export function ItemFinder({ catalogue, purpose, onPick, inView, ...marks }: Ite
         onSubmitEditing={() => isFamilyRow(activeRow) && pick(itemOfRow(catalogue, activeRow, now))}
         {...arrowKeys(typed, show)}
       />
-      <ItemList
-        catalogue={catalogue}
-        purpose={purpose}
-        listing={drawn}
-        now={now}
-        onShow={show}
-        onPick={pick}
-        {...marks}
-      />
+      <AfterPaint>
+        <ItemList
+          catalogue={catalogue}
+          purpose={purpose}
+          listing={drawn}
+          now={now}
+          onShow={show}
+          onPick={pick}
+          {...marks}
+        />
+      </AfterPaint>
     </View>
   );
 }

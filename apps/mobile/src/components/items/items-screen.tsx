@@ -1,7 +1,7 @@
 import type { Catalogue, Item } from '@evenhand/contracts';
 import { router, useIsFocused } from 'expo-router';
 import { ChartLineIcon } from 'phosphor-react-native/src/icons/ChartLine';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { ItemDetail } from '@/components/item-detail/item-detail';
 import { CachedView } from '@/components/shell/cached-view';
@@ -27,11 +27,14 @@ function ListAndDetail({ catalogue }: { catalogue: Catalogue }) {
   const wide = useWide();
   const [selected, setSelected] = useState<Item>();
 
-  function open(item: Item) {
-    if (wide) return setSelected(item);
-    Keyboard.dismiss();
-    router.push(`/item/${item.id}`);
-  }
+  const open = useCallback(
+    (item: Item) => {
+      if (wide) return setSelected(item);
+      Keyboard.dismiss();
+      router.push(`/item/${item.id}`);
+    },
+    [wide],
+  );
 
   return (
     <View className="flex-1 flex-row gap-4">

@@ -3,6 +3,7 @@ import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GameSwitch } from '@/components/games/game-switch';
+import { AfterPaint } from '@/components/ui/after-paint';
 import { Heading } from '@/components/ui/heading';
 import { IconButton } from '@/components/ui/icon-button';
 import { List, type ListProps } from '@/components/ui/list';
@@ -25,7 +26,7 @@ export function TabScreen({ title, children }: { title: string; children?: React
         <GameSwitch />
         <IconButton icon={GearSixIcon} label="Settings" onPress={() => router.push('/settings')} />
       </View>
-      {children}
+      <AfterPaint>{children}</AfterPaint>
     </ScreenFrame>
   );
 }

@@ -63,8 +63,9 @@ export function TradeColumn({ side, abreast, isNext, catalogue, now, onOpen }: T
           {plural(over, 'item')} too many. The game has {plural(game.tradeSlots ?? 0, 'slot')}.
         </Text>
       )}
-      {lines.map((line) => (
-        <LineRow key={line.itemId} line={line} catalogue={catalogue} now={now} onOpen={onOpen} />
+      {/* Keyed by place, so that swapping sides reuses the rows. */}
+      {lines.map((line, at) => (
+        <LineRow key={at} line={line} catalogue={catalogue} now={now} onOpen={onOpen} />
       ))}
       <AddButton
         side={side}
