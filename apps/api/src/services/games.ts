@@ -1,5 +1,5 @@
 import { foldName, Slug, type Game } from '@evenhand/contracts';
-import { eq, sql, TransactionRollbackError } from 'drizzle-orm';
+import { eq, max, sql, TransactionRollbackError } from 'drizzle-orm';
 import type { Context } from '../context';
 import { announceChange } from '../db/changes';
 import type { Database } from '../db/client';
@@ -133,9 +133,13 @@ export async function describeGame(ctx: Context, game: GameRow): Promise<Game> {
     .where(eq(shops.gameId, game.id))
     .orderBy(shops.position)
     .limit(1);
+  const [newest] = await ctx.db
+    .select({ measuredAt: max(sources.measuredAt) })
+    .from(sources)
+    .where(eq(sources.gameId, game.id));
   return {
     ...game,
-    updatedAt: game.updatedAt.toISOString(),
+    updatedAt: (newest?.measuredAt ?? game.updatedAt).toISOString(),
     shopRotationMinutes: mainShop?.rotationMinutes ?? null,
   };
 }

@@ -205,3 +205,8 @@ test.each([
   const reply = await game.service.get(path.replace('GAME', game.id));
   expect([reply.status, Object.keys(reply.body.error)]).toEqual([status, ['code', 'message']]);
 });
+
+test('a game is as recent as its newest price, however recently that was imported', async () => {
+  await game.sheet('a', 'name,value\nOwl,1', '--measured-at', '2026-12-20T10:00:00Z');
+  expect((await game.catalogue()).game.updatedAt).toBe('2026-12-20T10:00:00.000Z');
+});

@@ -11,6 +11,7 @@ export const Game = z.object({
   marginPct: z.number().min(0).max(100),
   /** The main shop's period. */
   shopRotationMinutes: z.number().nullable(),
+  /** When its newest price was measured, which an import of an old file does not advance. */
   updatedAt: Instant,
   /** What values are counted in, such as "Sharks". */
   unit: z.string().nullable(),

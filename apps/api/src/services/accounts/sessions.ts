@@ -30,13 +30,11 @@ export function openSession(ctx: Context, identity: Identity): Promise<SessionRe
     await tx
       .delete(sessions)
       .where(and(eq(sessions.accountId, account.id), lte(sessions.expiresAt, new Date(ctx.now()))));
-    await tx
-      .insert(sessions)
-      .values({
-        tokenHash: hashToken(serverToken),
-        accountId: account.id,
-        expiresAt: expiryFrom(ctx.now()),
-      });
+    await tx.insert(sessions).values({
+      tokenHash: hashToken(serverToken),
+      accountId: account.id,
+      expiresAt: expiryFrom(ctx.now()),
+    });
     return { userId: account.id, displayName, serverToken };
   });
 }
