@@ -112,3 +112,13 @@ test('a game without codes says so', async () => {
   await renderApp('/codes', { saved: { currentGameId: OTHER_GAME.id } });
   expect(await screen.findByText('No codes known for this game yet.')).toBeOnTheScreen();
 });
+
+test('codes and the shop show offline even if their tabs were never opened', async () => {
+  const { backend } = await renderApp('/');
+  await screen.findByText('Is it a fair trade?');
+  backend.failWith('network');
+  await press('Codes', 'tab');
+  expect(await screen.findByText(CODE.code)).toBeOnTheScreen();
+  await press('Shop', 'tab');
+  expect(await screen.findByText('Amber Fox')).toBeOnTheScreen();
+});

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { Rail } from '@/components/shell/rail';
 import { screenLayout } from '@/components/shell/screen-layout';
 import { TabBar } from '@/components/shell/tab-bar';
+import { useReadAhead } from '@/hooks/use-read-ahead';
 import { useUserData } from '@/hooks/use-user-data';
 import { useWide } from '@/hooks/use-wide';
 
@@ -11,9 +12,10 @@ import { useWide } from '@/hooks/use-wide';
 const BAR_ORDER = Platform.OS === 'web' ? 'top' : 'bottom';
 
 export default function TabsLayout() {
-  const hasGame = useUserData((data) => data.currentGameId !== null);
+  const gameId = useUserData((data) => data.currentGameId);
   const wide = useWide();
-  if (!hasGame) return <Redirect href="/games" />;
+  useReadAhead(gameId);
+  if (!gameId) return <Redirect href="/games" />;
   return (
     <Tabs
       tabBar={(props) => (wide ? <Rail {...props} /> : <TabBar {...props} />)}
