@@ -36,6 +36,8 @@ export function createRuntime({ backend, device, alertChannel, adSlot }: Ports) 
   );
 
   backend.onServerTime(clock.correct);
+  // Systems report no network on some that work, such as a VPN. An answer settles it.
+  backend.onServerTime(() => onlineManager.setOnline(true));
 
   return {
     ...parts,

@@ -1,6 +1,7 @@
 import { DAY, toInstant } from '@evenhand/contracts';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { getNetworkStateAsync } from 'expo-network';
 import { CODE, createStandInBackend, OTHER_GAME } from '../stand-in';
 import { press } from '../support/press';
 import { renderApp } from '../support/render-app';
@@ -121,4 +122,11 @@ test('codes and the shop show offline even if their tabs were never opened', asy
   expect(await screen.findByText(CODE.code)).toBeOnTheScreen();
   await press('Shop', 'tab');
   expect(await screen.findByText('Amber Fox')).toBeOnTheScreen();
+});
+
+test('a server that answers is not called offline, whatever the system says', async () => {
+  getNetworkStateAsync.mockResolvedValueOnce({ isConnected: false });
+  await renderApp('/codes');
+  await screen.findByText(CODE.code);
+  expect(screen.queryByText(/^Offline/)).toBeNull();
 });
