@@ -1,13 +1,14 @@
-import { foldName, Slug, type Game } from '@evenhand/contracts';
+import { Slug, type Game } from '@evenhand/contracts';
 import { eq, max, sql, TransactionRollbackError } from 'drizzle-orm';
 import type { Context } from '../context';
 import { announceChange } from '../db/changes';
 import type { Database } from '../db/client';
 import { games, type GameRow } from '../db/schema/games';
-import { shops, wares } from '../db/schema/shops';
+import { shops } from '../db/schema/shops';
 import { sources } from '../db/schema/sources';
 import type { GameDefinition } from '../games/definition';
 import { Problem } from '../lib/problem';
+import { addWares } from './shop/wares';
 
 export function requireSlug(id: string, what: string): void {
   const [fault] = Slug.safeParse(id).error?.issues ?? [];
@@ -62,11 +63,9 @@ async function addDefinedShops(db: Database, { id: gameId, shops: defined }: Gam
       .insert(shops)
       .values({ ...shop, gameId, position })
       .onConflictDoNothing()
-      .returning({ shopKey: shops.key });
-    if (!added || sells.length === 0) continue;
-    await db
-      .insert(wares)
-      .values(sells.map((name) => ({ ...added, name, nameKey: foldName(name) })));
+      .returning();
+    const rows = sells.map((name) => ({ name }));
+    if (added && rows.length > 0) await addWares(db, added, rows);
   }
 }
 
