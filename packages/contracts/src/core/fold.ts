@@ -13,3 +13,7 @@ export function foldWords(text: string): string {
 
 /** The key under which two spellings of a name are equal: "T-Rex" and "t rex" give "trex". */
 export const foldName = (text: string): string => foldWords(text).replaceAll(' ', '');
+
+/** Names that differ in a digit are different things, however alike they are otherwise. */
+export const sameDigits = (a: string, b: string): boolean =>
+  a.replace(/\D+/g, '') === b.replace(/\D+/g, '');

@@ -1,5 +1,5 @@
 import type { Catalogue } from '../catalogue';
-import { foldName, onceFor } from '../core';
+import { foldName, onceFor, sameDigits } from '../core';
 import { spellingsOf } from './spellings';
 import { nearlyEquals, SHORTEST_TYPO } from './typos';
 
@@ -50,8 +50,6 @@ export const spelledInPlural: LookUp = (catalogue, key) =>
       )
     : [];
 
-const digitsOf = (key: string) => key.replace(/\D+/g, '');
-
 /** A wrong digit is no typo: it is another year, or a quantity. */
 export const spelledNearly: LookUp = (catalogue, key) =>
   key.length < SHORTEST_TYPO
@@ -59,5 +57,5 @@ export const spelledNearly: LookUp = (catalogue, key) =>
     : [-1, 0, 1]
         .flatMap((longer) => shelves(key, key.length + longer))
         .flatMap((shelf) => keysByShelf(catalogue).get(shelf) ?? [])
-        .filter((known) => nearlyEquals(key, known) && digitsOf(key) === digitsOf(known))
+        .filter((known) => nearlyEquals(key, known) && sameDigits(key, known))
         .flatMap((known) => spelledExactly(catalogue, known));

@@ -1,4 +1,4 @@
-import { furtherApart } from '@evenhand/contracts';
+import { furtherApart, sameDigits } from '@evenhand/contracts';
 import { likeness } from '../items/likeness';
 
 // The signs that an id with a new name is still the same thing.
@@ -6,11 +6,9 @@ import { likeness } from '../items/likeness';
 const RESPELLING_LIKENESS = 0.8;
 const STEADY_SHARE = 0.25;
 
-const digitsOf = (name: string) => name.replace(/\D/g, '');
-
 /** Another number is no respelling: "Candy 2019" is not "Candy 2020". */
 export const isRespelling = (a: string, b: string): boolean =>
-  digitsOf(a) === digitsOf(b) && likeness(a, b) >= RESPELLING_LIKENESS;
+  sameDigits(a, b) && likeness(a, b) >= RESPELLING_LIKENESS;
 
 export const isSteady = (before?: number | null, after?: number | null): boolean =>
   before != null && after != null && !furtherApart(before, after, STEADY_SHARE, before);
