@@ -8,7 +8,7 @@ const NO_SUCH_DATABASE = '3D000';
 export const devDatabaseUrl = (): string => process.env.DATABASE_URL || DEV_DATABASE;
 
 /** The address of another database on the same server. */
-export function siblingDatabase(url: string, name: string): string {
+function siblingDatabase(url: string, name: string): string {
   const sibling = new URL(url);
   sibling.pathname = `/${name}`;
   return sibling.href;

@@ -3,7 +3,7 @@ import { Problem } from './problem';
 export const MAX_LIST_BYTES = 20 * 1024 * 1024;
 
 /** UTF-8 bytes as text, without a byte-order mark. */
-export function decodeText(bytes: Uint8Array, what: string): string {
+function decodeText(bytes: Uint8Array, what: string): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {

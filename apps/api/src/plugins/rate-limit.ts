@@ -1,7 +1,9 @@
 import { hash } from 'node:crypto';
+import { getTableName } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Context } from '../context';
 import { DatabaseOutage } from '../db/failures';
+import { rateLimits } from '../db/schema/rate-limits';
 import { callerOf } from '../lib/caller';
 import { Problem } from '../lib/problem';
 
@@ -9,7 +11,7 @@ import { Problem } from '../lib/problem';
 export function createRateLimit(ctx: Context, name: string, perMinute: number) {
   const limiter = new RateLimiterPostgres({
     storeClient: ctx.pool,
-    tableName: 'rate_limits',
+    tableName: getTableName(rateLimits),
     tableCreated: true,
     keyPrefix: name,
     points: perMinute,
